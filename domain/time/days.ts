@@ -1,5 +1,5 @@
-import { addDays, differenceInCalendarDays, lightFormat } from 'date-fns';
-import type { Day } from './zone';
+import { addDays, lightFormat } from 'date-fns';
+import { DAY_MS, type Day } from './zone';
 
 /** Noon of a day on this machine's clock, for date-fns and date pickers. No clock change skips noon. */
 export function dayToDate(day: Day): Date {
@@ -17,5 +17,10 @@ export function shiftDay(day: Day, days: number): Day {
 
 /** Negative when `to` is the earlier one. */
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(dayToDate(to), dayToDate(from));
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Monday is 0 and Sunday is 6. */
+export function weekdayOf(day: Day): number {
+  return (new Date(day).getUTCDay() + 6) % 7;
 }
