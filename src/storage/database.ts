@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { CrashReporter } from '@/lib/ports';
+import { createPace } from '@domain/pace';
 import type { Instant, Zone } from '@domain/time/zone';
 import { applyEdits, emptyContents, nothingTouched, sortOutbox, type Contents } from './contents';
 import { isSameJson } from './json';
@@ -61,7 +62,7 @@ export async function openDatabase({ space, crashes, zone, now }: DatabaseOption
     const touched = nothingTouched();
     try {
       contents.setAside = await log.read((segment) => {
-        view.prepare(segment.edits);
+        segment.edits.forEach(view.prepare);
         applyEdits(contents, segment.edits, touched);
         usage.add(segment);
       });
@@ -82,7 +83,7 @@ export async function openDatabase({ space, crashes, zone, now }: DatabaseOption
     await loadOnce();
     const edits = await plan(memory.contents);
     if (edits.length === 0) return;
-    memory.view.prepare(edits);
+    await createPace().each(edits, memory.view.prepare);
     const size = await append(edits);
 
     const before = shown.getState();

@@ -26,7 +26,7 @@ export function createLineage(): Lineage {
 
     baseOf(edited, current) {
       if (!current) return null;
-      const followsOn = edited.updatedAt === current.trade.updatedAt || current.isOwn || current.deleted;
+      const followsOn = edited.updatedAt === current.trade.updatedAt || current.isOwn;
       // A draft from before a restart can't name its version. With no base, the server keeps both.
       return overtaken.get(nameOf(edited)) ?? (followsOn ? current.revision : null);
     },

@@ -85,13 +85,10 @@ export async function openLocalCopy(options: LocalCopyOptions): Promise<LocalCop
     },
 
     async commitMany(changes, onProgress) {
-      await act((draft) =>
-        queueMany(draft, lineage, changes, (from, to, total) => {
-          database.view().prepare(draft.edits.slice(from, to));
-          onProgress?.(to, total);
-        }),
-      );
-      tradesIn(changes).forEach(lineage.settle);
+      await act((draft) => queueMany(draft, lineage, changes, onProgress));
+      const trades = tradesIn(changes);
+      trades.forEach(lineage.settle);
+      onProgress?.(trades.length, trades.length);
     },
 
     async settleConflict(conflictId, keep) {

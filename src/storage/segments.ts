@@ -1,5 +1,5 @@
+import { createPace } from '@domain/pace';
 import type { Edit } from './rows';
-import { yieldToEventLoop } from './turns';
 import type { UserSpace } from './userSpace';
 
 /** A stored list of edits. It is never changed, and its rows override those in lower numbers. */
@@ -37,16 +37,12 @@ export function createSegmentLog(space: UserSpace): SegmentLog {
     next = Math.max((numbers.at(-1) ?? 0) + 1, abandonedFrom ?? 0);
 
     const unreadable: number[] = [];
-    let sinceYield = 0;
+    const pace = createPace();
     for (const number of numbers.filter((each) => each < (abandonedFrom ?? Infinity))) {
-      if (sinceYield > SEGMENT_SIZE) {
-        sinceYield = 0;
-        await yieldToEventLoop();
-      }
+      await pace.rest(number / next);
       const text = await readText(space, segmentName(number));
-      sinceYield += text.length;
       try {
-        take({ number, edits: JSON.parse(text) as Edit[], sizes: text.split('\n').map(lengthOf) });
+        take(parseSegment(number, text));
       } catch {
         unreadable.push(number);
       }
@@ -58,9 +54,10 @@ export function createSegmentLog(space: UserSpace): SegmentLog {
     await clearAbandoned();
     const first = next;
     const written: Segment[] = [];
+    const pace = createPace();
     try {
       for (let from = 0; from < edits.length;) {
-        if (from > 0) await yieldToEventLoop();
+        await pace.rest(from / edits.length);
         const lines = linesOfOneSegment(edits, from);
         const to = from + lines.length;
         if (from === 0 && to < edits.length) await space.write(unfinishedName(first), '1');
@@ -104,6 +101,13 @@ async function readText(space: UserSpace, name: string): Promise<string> {
     }
   }
   return '';
+}
+
+function parseSegment(number: number, text: string): Segment {
+  const edits = JSON.parse(text) as Edit[];
+  const sizes = text.split('\n').map(lengthOf);
+  if (edits.length !== sizes.length) throw new SyntaxError('A segment has one edit on each line');
+  return { number, edits, sizes };
 }
 
 function linesOfOneSegment(edits: readonly Edit[], from: number): string[] {

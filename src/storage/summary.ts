@@ -1,9 +1,8 @@
-import { startOfISOWeek } from 'date-fns';
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { CrashReporter } from '@/lib/ports';
 import { settingsSchema } from '@domain/settings';
-import { dateToDay, dayToDate } from '@domain/time/days';
+import { periodAround } from '@domain/time/periods';
 import type { Day, Zone } from '@domain/time/zone';
 import { newestFirst, toEntry } from '@domain/trades/entry';
 import type { Trade } from '@domain/trades/schema';
@@ -94,7 +93,7 @@ export function inZone(entries: readonly JournalEntry[], zone: Zone): JournalEnt
 }
 
 function dashboardEntries(entries: readonly JournalEntry[], today: Day) {
-  const monday = dateToDay(startOfISOWeek(dayToDate(today)));
+  const monday = periodAround('week', today).from;
   const needed: JournalEntry[] = [];
   const olderOpen: JournalEntry[] = [];
   let closedSeen = 0;

@@ -1,5 +1,6 @@
 import { LIMITS } from '@domain/limits';
-import type { Instant } from '@domain/time/zone';
+import { createPace } from '@domain/pace';
+import type { Day, Instant } from '@domain/time/zone';
 import type { Trade } from '@domain/trades/schema';
 import { checkTrade } from '@domain/trades/validate';
 import { currentVersion } from './contents';
@@ -8,16 +9,13 @@ import { InvalidChangeError } from './invalidChangeError';
 import type { Lineage } from './lineage';
 import { rewardSave, stampDay } from './rewards';
 import type { LocalChange, TradeChange } from './rows';
-import { yieldToEventLoop } from './turns';
 import type { TradeChanges, TradeVersion } from './types';
-
-const SLICE = 100;
 
 /** A group travels in one request. This leaves room for three bytes a character and the items' own fields. */
 const MAX_GROUP_SIZE = LIMITS.bodyBytes / 3.2;
 
 /** A user's own edit: one group, with the XP and the day that it earns. */
-export function queueEdit(draft: Draft, lineage: Lineage, changes: TradeChanges, today: string): void {
+export function queueEdit(draft: Draft, lineage: Lineage, changes: TradeChanges, today: Day): void {
   const versions = versionsIn(changes);
   if (versions.length === 0) return;
   if (versions.length > LIMITS.itemsPerPush || JSON.stringify(versions).length > MAX_GROUP_SIZE) {
@@ -37,18 +35,18 @@ export async function queueMany(
   draft: Draft,
   lineage: Lineage,
   changes: TradeChanges,
-  afterSlice: (from: number, to: number, total: number) => void,
+  onProgress?: (done: number, total: number) => void,
 ): Promise<void> {
   const versions = versionsIn(changes);
-  for (let from = 0; from < versions.length; from += SLICE) {
-    if (from > 0) await yieldToEventLoop();
-    const slice = versions.slice(from, from + SLICE);
-    for (const version of slice) {
-      draft.startAction();
-      draft.queue(checkedChange(draft, lineage, version, latestFillAllowed(draft, [version])));
-    }
-    afterSlice(from, from + slice.length, versions.length);
-  }
+  const pace = createPace((done) => onProgress?.(Math.round(done * versions.length), versions.length));
+  await pace.each(versions, (version) => {
+    const change = checkedChange(draft, lineage, version, latestFillAllowed(draft, [version]));
+    // Importing afresh, after an undo on any device, starts from no version and overwrites nothing.
+    const current = currentVersion(draft.contents, change.entityId);
+    if (current?.deleted) change.baseRevision ??= current.revision;
+    draft.startAction();
+    draft.queue(change);
+  });
 }
 
 /** The change that makes `version` current, dated now. */

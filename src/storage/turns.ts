@@ -9,8 +9,3 @@ export function createTurns(): InTurn {
     return result;
   };
 }
-
-/** Lets touches and frames through between two slices of a long job. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}

@@ -19,8 +19,8 @@ import type { JournalEntry, JournalSnapshot, OpenConflict } from './types';
 export interface View {
   entry(tradeId: string): JournalEntry | undefined;
   xpEvents(): readonly XpEvent[];
-  /** Works out the trades among these edits. Throws if one of the edits can't be shown. */
-  prepare(edits: readonly Edit[]): void;
+  /** Works out the edit's trade, if it has one. Throws if the edit can't be shown. */
+  prepare(edit: Edit): void;
   /** Gives `before` itself when nothing that it shows has changed. */
   refresh(before: JournalSnapshot, touched: Touched): JournalSnapshot;
 }
@@ -35,12 +35,10 @@ export function createView(contents: Contents, firstZone: Zone): View {
 
     xpEvents: () => (xpEvents ??= [...contents.tables.xpEvents.values()].sort(newestCreatedFirst)),
 
-    prepare(edits) {
-      edits.forEach((edit) => {
-        if (edit.length !== 3 || !(edit[0] in contents.tables)) throw new TypeError('Not an edit');
-        if (edit[0] === 'trades' && edit[2]) list.prepare(edit[2].trade);
-        else if (edit[0] === 'outbox' && edit[2]?.entity === 'trade') list.prepare(edit[2].payload);
-      });
+    prepare(edit) {
+      if (edit.length !== 3 || !(edit[0] in contents.tables)) throw new TypeError('Not an edit');
+      if (edit[0] === 'trades' && edit[2]) list.prepare(edit[2].trade);
+      else if (edit[0] === 'outbox' && edit[2]?.entity === 'trade') list.prepare(edit[2].payload);
     },
 
     refresh(before, { tables: touchedTables, tradeIds }) {
