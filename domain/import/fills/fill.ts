@@ -1,0 +1,78 @@
+import { abs, ONE, toUnits, type Units } from '../../money/decimal';
+import type { Day } from '../../time/zone';
+import type { Execution, ExecutionEvent } from '../../trades/schema';
+import type { Action, StatedFill } from '../brokers/types';
+import type { Contract } from '../read/symbols';
+import type { When } from '../read/when';
+import { reconcile } from './cash';
+
+/** A row on its way into a trade. The import's steps change it in place. */
+export interface Fill extends Pick<Action, 'side' | 'effect'> {
+  line: number;
+  contract: Contract;
+  event: ExecutionEvent | undefined;
+  /** As the row states it. */
+  when: When;
+  /** Its place in time, which for an option's end can differ from the row's. */
+  ms: number;
+  tradeDate: Day | undefined;
+  quantity: Units;
+  price: Units;
+  fees: Units;
+  order: string | undefined;
+  isCancellation: boolean;
+  /** The file leaves out money that belongs to it. */
+  isIncomplete: boolean;
+  id: string;
+  sourceKey: string;
+  /** The quantity that is in no trade yet. */
+  left: Units;
+  lastExecution: Execution | undefined;
+}
+
+export function toFill(stated: StatedFill, line: number): Fill {
+  const { action, contract, when, quantity } = stated;
+  const { price, fees } = stated.isCancellation ? { price: stated.price ?? 0n, fees: 0n } : reconcile(stated);
+  const endsOption = action.event !== undefined && contract.kind !== 'stock';
+  return {
+    line,
+    contract,
+    side: action.side,
+    effect: endsOption ? 'close' : action.effect,
+    event: endsOption && price > 0n ? 'settlement' : action.event,
+    when,
+    ms: when.ms,
+    tradeDate: when.tradeDate,
+    quantity,
+    price,
+    fees,
+    order: stated.order,
+    isCancellation: stated.isCancellation === true,
+    isIncomplete: false,
+    id: '',
+    sourceKey: '',
+    left: quantity,
+    lastExecution: undefined,
+  };
+}
+
+/** Whether it is an option's expiry, assignment, exercise or settlement. */
+export function isRemoval({ event, contract }: Fill): boolean {
+  return event !== undefined && contract.kind !== 'stock';
+}
+
+/** Whether the end of an option buys or sells shares. */
+export function deliverySide({ event, contract }: Fill): 'buy' | 'sell' | null {
+  if (event !== 'assignment' && event !== 'exercise') return null;
+  return (event === 'exercise') === (contract.kind === 'call') ? 'buy' : 'sell';
+}
+
+/** Whether a fill of shares is on the side and at the strike that an option's end calls for. */
+export function deliversFor({ side, price }: Fill, removal: Fill): boolean {
+  return side === deliverySide(removal) && isSamePrice(price, toUnits(removal.contract.strike ?? '0'));
+}
+
+/** Within half a cent, since a price may have been worked out from the cash. */
+export function isSamePrice(a: Units, b: Units): boolean {
+  return abs(a - b) < ONE / 200n;
+}

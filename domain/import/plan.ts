@@ -1,0 +1,41 @@
+import { sum, type Amount } from '../money/decimal';
+import { evaluateTrade } from '../trades/result';
+import type { Trade } from '../trades/schema';
+import type { BrokerName } from './brokers/types';
+import type { SkippedRow } from './problems';
+
+/** A trade of the journal that a file is imported into. */
+export interface KnownTrade {
+  trade: Trade;
+  deleted: boolean;
+}
+
+/** What importing a file would do. Nothing is saved until the user confirms it. */
+export interface ImportPlan {
+  source: BrokerName | 'executions' | 'backup';
+  /** Oldest first. */
+  added: Trade[];
+  extended: { before: Trade; after: Trade }[];
+  /** Trades that already hold everything the file says about them. */
+  present: Trade[];
+  /** In line order. */
+  skipped: SkippedRow[];
+  /** The rows that were read as fills. Any other row is in `skipped`. */
+  fills: readonly { line: number; sourceKey?: string }[];
+  /** Whether some time named no zone, so that the import's `zone` decided it. */
+  usedZone: boolean;
+}
+
+/** A trade that takes a tombstone's place names that version, so that the save is no conflict. */
+export function tradesToSave({ added, extended }: ImportPlan, journal: readonly KnownTrade[]): Trade[] {
+  const versions = new Map(journal.map(({ trade }) => [trade.id, trade.updatedAt]));
+  return added
+    .map((trade) => ({ ...trade, updatedAt: versions.get(trade.id) ?? trade.updatedAt }))
+    .concat(extended.map(({ after }) => after));
+}
+
+/** How much the import adds to the journal's realized P&L. */
+export function netPnlOf({ added, extended }: ImportPlan): Amount {
+  const pnlOf = (trade: Trade) => evaluateTrade(trade).pnl;
+  return sum(added.map(pnlOf)) + sum(extended.map(({ before, after }) => pnlOf(after) - pnlOf(before)));
+}

@@ -1,0 +1,109 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from '../../time/zone';
+import type { Answers } from '../problems';
+
+export type DateOrder = NonNullable<Answers['dateOrder']>;
+
+export interface Clock {
+  /** Since midnight. */
+  ms: number;
+  /** Ahead of UTC; null when the time names no zone. */
+  offsetMs: number | null;
+}
+
+const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const ZONE_HOURS = new Map(
+  Object.entries({
+    z: 0,
+    utc: 0,
+    gmt: 0,
+    edt: -4,
+    est: -5,
+    cdt: -5,
+    cst: -6,
+    mdt: -6,
+    mst: -7,
+    pdt: -7,
+    pst: -8,
+  }),
+);
+
+/** The serial number that spreadsheets give 1 January 1970. */
+const SERIAL_EPOCH = 25_569;
+
+const DATE_PART =
+  /^(?:\d{8}|\d{5}(?!\d)|\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}|\d{1,2}[-. ]*[a-z]{3,9}[-., ]*\d{2,4}|[a-z]{3,9}[-. ]+\d{1,2}[-, ]+\d{2,4})/i;
+const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](?:\d{4}|\d\d)(?!\d)/;
+const CLOCK =
+  /^(?:(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?|(\d\d?)(\d\d)(\d\d))\s*(?:([ap])\.?m\.?)?\s*([a-z]*)\s*(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+
+/** Splits a cell into its date and whatever time follows it. Null when it starts with no date. */
+export function splitDate(text: string): { date: string; time: string } | null {
+  const date = DATE_PART.exec(text)?.[0];
+  if (!date) return null;
+  const rest = text.slice(date.length);
+  return { date, time: isSerial(date) ? rest : rest.replace(/^[T;,\s]+/, '') };
+}
+
+/** Reads a date in any usual spelling. `order` is consulted only when both orders give a date. */
+export function readDay(text: string, order: () => DateOrder): Day | null {
+  if (isSerial(text)) return text >= '30000' ? dayAt((+text - SERIAL_EPOCH) * DAY_MS) : null;
+  if (/^\d{8}$/.test(text)) return toDay(text.slice(0, 4), +text.slice(4, 6), +text.slice(6));
+
+  const [first = '', second = '', third = '', extra] = text.toLowerCase().match(/\d+|[a-z]+/g) ?? [];
+  const monthOf = (name: string) => MONTHS.indexOf(name.slice(0, 3)) + 1;
+  if (extra) return null;
+  if (monthOf(first)) return toDay(third, monthOf(first), +second);
+  if (monthOf(second)) return toDay(third, monthOf(second), +first);
+  if (first.length === 4) return toDay(first, +second, +third);
+
+  const monthFirst = toDay(third, +first, +second);
+  const dayFirst = toDay(third, +second, +first);
+  if (!monthFirst || !dayFirst || monthFirst === dayFirst) return monthFirst ?? dayFirst;
+  return order() === 'monthFirst' ? monthFirst : dayFirst;
+}
+
+/** The order that a cell such as `31/01/2026` proves. */
+export function dateOrderShownBy(text: string): DateOrder | null {
+  const [, first = '', second = ''] = YEAR_LAST.exec(text) ?? [];
+  if (+first > 12 === +second > 12) return null;
+  return +first > 12 ? 'dayFirst' : 'monthFirst';
+}
+
+/** Reads `9:31 AM`, `093127`, `09:31:27-0500`, or a spreadsheet's fraction of a day. */
+export function readClock(text: string): Clock | null {
+  const found = CLOCK.exec(text);
+  if (!found) {
+    if (!/^0?[.,]\d+$/.test(text)) return null;
+    return { ms: Math.round(+text.replace(',', '.') * 86_400) * 1000, offsetMs: null };
+  }
+  const hour = Number(found[1] ?? found[4]);
+  const minute = Number(found[2] ?? found[5]);
+  const second = Number(found[3]?.replace(',', '.') ?? found[6] ?? 0);
+  const half = found[7]?.toLowerCase();
+  if (hour > (half ? 12 : 23) || minute > 59 || second >= 60) return null;
+
+  const hours = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  const ms = hours * HOUR_MS + minute * MINUTE_MS + Math.round(second * 1000);
+  if (found[9]) {
+    const offset = Number(found[10]) * HOUR_MS + Number(found[11] ?? 0) * MINUTE_MS;
+    return offset > 14 * HOUR_MS ? null : { ms, offsetMs: found[9] === '-' ? -offset : offset };
+  }
+  if (!found[8] || found[8].toUpperCase() === 'ET') return { ms, offsetMs: null };
+  const zoneHours = ZONE_HOURS.get(found[8].toLowerCase());
+  return zoneHours === undefined ? null : { ms, offsetMs: zoneHours * HOUR_MS };
+}
+
+function isSerial(text: string): boolean {
+  return text.length === 5 && /^\d+$/.test(text);
+}
+
+function toDay(yearText: string, month: number, day: number): Day | null {
+  const year = yearText.length === 2 ? +yearText + (+yearText > 70 ? 1900 : 2000) : +yearText;
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return exists && year > 1970 && year < 2200 ? dayAt(date.getTime()) : null;
+}
+
+function dayAt(ms: number): Day {
+  return new Date(ms).toISOString().slice(0, 10);
+}

@@ -1,0 +1,93 @@
+import { remembered } from '../../remembered';
+import type { Day } from '../../time/zone';
+import { positiveDecimalSchema, tickerSchema, type Leg } from '../../trades/schema';
+import { skipRow } from '../problems';
+import { readDay } from './dates';
+
+/** What a fill traded. */
+export interface Contract extends Pick<Leg, 'kind' | 'strike' | 'expiry'> {
+  ticker: string;
+  /** Equal for two fills, or a fill and a leg, on the same thing. */
+  name: string;
+  /** Its root carries the digit that marks a contract adjusted for a corporate action, as in GME1. */
+  isAdjusted: boolean;
+}
+
+/** Option roots that differ from their underlying's ticker. */
+const UNDERLYINGS = new Map(
+  Object.entries({ SPXW: 'SPX', NDXP: 'NDX', RUTW: 'RUT', VIXW: 'VIX', BRKB: 'BRK.B', BFB: 'BF.B' }),
+);
+
+/** `SMR   260313C00015000`, or the short `.SMR260313C15`. */
+const OCC = /^(?:[.-]|O:)?([A-Z][A-Z0-9./]{0,6}?) *(\d{6})([CP])(\d{1,8}(?:\.\d+)?)$/;
+/** `ONDS 05/15/2026 10.00 P`, `ARKK 19SEP25 80 C` or `SOFI 11/28/2025 Put $26.00`. */
+const SPELLED_OUT = /^(\S+) (\S+) (?:(C|P|CALL|PUT) \$?([\d,.]+)|\$?([\d,.]+) ?(C|P|CALL|PUT))$/;
+const FUTURE = /^\.?\//;
+const CUSIP = /^\d{3}[A-Z\d]{5}\d$|^[A-Z]\d{4}[A-Z\d]{3}\d$/;
+const MONEY_MARKET_FUND = /^[A-Z]{3}XX$/;
+
+export interface SymbolReader {
+  /** Null when the text is no symbol. Skips the row of a future, a bond or a money-market fund. */
+  symbol(text: string): Contract | null;
+  option(root: string, type: string, strike: string, expiry: Day | null): Contract | null;
+}
+
+/** Reads one file's symbols, each distinct one once. */
+export function createSymbolReader(): SymbolReader {
+  const dayOf = remembered((text: string) => readDay(text, () => 'monthFirst'));
+  const strikeOf = remembered((text: string) => positiveDecimalSchema.safeParse(text).data ?? null);
+  const tickerOf = remembered((text: string) => {
+    // Brokers write a share class as BRK B, BRK/B or BRK-B.
+    const dotted = text.replace(/[ /](?=[A-Z]{1,3}$)|-(?=[A-Z]$)/, '.').replace(/^\$/, '');
+    return /\s|\W$/.test(dotted) ? null : (tickerSchema.safeParse(dotted).data ?? null);
+  });
+
+  function option(rootText: string, type: string, strikeText: string, expiry: Day | null): Contract | null {
+    const isAdjusted = /^[A-Z]+\d$/.test(rootText);
+    const root = isAdjusted ? rootText.slice(0, -1) : rootText;
+    const ticker = tickerOf(underlyingOf(root));
+    const strike = strikeOf(strikeText);
+    if (!ticker || !strike || !expiry) return null;
+    return toContract(ticker, { kind: type.startsWith('C') ? 'call' : 'put', strike, expiry }, isAdjusted);
+  }
+
+  function symbol(written: string): Contract | null {
+    const text = written.toUpperCase().replace(/\s+/g, ' ');
+    const occ = OCC.exec(text);
+    if (occ) {
+      const [, root = '', date, type = '', digits = ''] = occ;
+      const strike = /^\d{8}$/.test(digits) ? `${digits.slice(0, 5)}.${digits.slice(5)}` : digits;
+      return option(root, type, strike, dayOf(`20${date}`));
+    }
+    if (FUTURE.test(text)) skipRow({ reason: 'futures' });
+    if (CUSIP.test(text) || MONEY_MARKET_FUND.test(text)) skipRow({ reason: 'otherAsset' });
+
+    const spelled = SPELLED_OUT.exec(text);
+    if (spelled) {
+      const [, root = '', date = ''] = spelled;
+      const strike = (spelled[4] ?? spelled[5] ?? '').replace(/,(?=\d{3})/g, '');
+      return option(root, spelled[3] ?? spelled[6] ?? '', strike, dayOf(date));
+    }
+    const ticker = tickerOf(text);
+    return ticker ? toContract(ticker, { kind: 'stock', strike: null, expiry: null }, false) : null;
+  }
+
+  return { symbol: remembered(symbol), option };
+}
+
+export function underlyingOf(root: string): string {
+  return UNDERLYINGS.get(root) ?? root;
+}
+
+export function contractName({ kind, strike, expiry }: Pick<Leg, 'kind' | 'strike' | 'expiry'>): string {
+  return kind === 'stock' ? kind : `${kind} ${strike} ${expiry}`;
+}
+
+function toContract(
+  ticker: string,
+  terms: Pick<Leg, 'kind' | 'strike' | 'expiry'>,
+  isAdjusted: boolean,
+): Contract {
+  const { kind, strike, expiry } = terms;
+  return { ticker, kind, strike, expiry, name: contractName(terms), isAdjusted };
+}
