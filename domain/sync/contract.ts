@@ -27,19 +27,24 @@ export type PushItem = Change & {
   group?: string;
 };
 
+const receivedItemSchema = z.object({
+  id: idSchema,
+  entity: z.string().max(64),
+  entityId: z.string().max(64).toLowerCase(),
+  op: z.string().max(64),
+  payload: z.unknown().optional(),
+  group: idSchema.nullish(),
+});
+
+/** A pushed item whose payload hasn't been checked yet. */
+export type ReceivedItem = z.output<typeof receivedItemSchema>;
+
 export const pushRequestSchema = z.object({
+  // Counted before they are read, so that a huge list is refused at once.
   items: z
-    .array(
-      z.object({
-        id: idSchema,
-        entity: z.string().max(64),
-        entityId: z.string().max(64),
-        op: z.string().max(64),
-        payload: z.unknown().optional(),
-        group: idSchema.nullish(),
-      }),
-    )
-    .max(LIMITS.itemsPerPush, `A push holds at most ${LIMITS.itemsPerPush} items`),
+    .array(z.unknown())
+    .max(LIMITS.itemsPerPush, `A push holds at most ${LIMITS.itemsPerPush} items`)
+    .pipe(z.array(receivedItemSchema)),
 });
 
 export interface PushResult {
@@ -117,6 +122,19 @@ export interface PullPage {
   hasMore: boolean;
   /** Trades in the pages after this one, for a progress bar. */
   remainingTrades: number;
+}
+
+/** What `POST /trades/{id}/analyze` answers. `balance` is what is left afterwards. */
+export interface AnalyzeReply extends Pick<Analysis, 'id' | 'strengths' | 'weaknesses' | 'suggestions'> {
+  score: number;
+  model: string;
+  balance: number;
+}
+
+export interface SummaryReply {
+  summary: string;
+  model: string;
+  balance: number;
 }
 
 export type ErrorCode =
