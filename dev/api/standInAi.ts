@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import type { AiModel, AiRequest } from '../../server/ports';
@@ -15,6 +16,8 @@ export type AiSetting = z.output<typeof aiSettingSchema>;
 
 export interface StandInAi extends AiModel {
   set(setting: AiSetting): void;
+  /** Keeps every answer back until the returned function is called. */
+  hold(): () => void;
   /** Back to canned answers for every ticker, with no requests on record. */
   reset(): void;
   requests: AiRequest[];
@@ -27,6 +30,12 @@ const EVERY_TICKER = '';
 export function createStandInAi(): StandInAi {
   const settings = new Map<string, AiSetting>();
   const requests: AiRequest[] = [];
+  let gate: EventEmitter | null = null;
+
+  function release(): void {
+    gate?.emit('open');
+    gate = null;
+  }
 
   function settingFor({ facts }: AiRequest): AiSetting {
     const own = [...settings].find(([ticker]) => facts.includes(`"ticker":${JSON.stringify(ticker)}`));
@@ -38,12 +47,18 @@ export function createStandInAi(): StandInAi {
     set(setting) {
       settings.set(setting.ticker?.toUpperCase() ?? EVERY_TICKER, setting);
     },
+    hold() {
+      gate = new EventEmitter().setMaxListeners(0);
+      return release;
+    },
     reset() {
+      release();
       settings.clear();
       requests.length = 0;
     },
     async complete(request, signal) {
       requests.push(request);
+      if (gate) await once(gate, 'open', { signal });
       const { mode, delayMs = DEFAULT_DELAY_MS } = settingFor(request);
       if (mode === 'delay') await sleep(delayMs, undefined, { signal });
       const text = JSON.stringify(

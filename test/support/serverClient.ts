@@ -80,6 +80,14 @@ export async function newUser(server: { url: string; signIn(email: string): Prom
   return { ...clientFor(server.url, await server.signIn(email)), email };
 }
 
+/** A new user who has saved one closed trade. */
+export async function userWithTrade(server: Parameters<typeof newUser>[0], closed = closedTrade()) {
+  const user = await newUser(server);
+  const saved = save(closed);
+  await user.push(saved);
+  return { user, closed, revision: saved.id };
+}
+
 export function newAddress(): string {
   return `${randomUUID()}@example.com`;
 }
