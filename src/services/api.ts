@@ -11,7 +11,8 @@ export interface ApiRequest extends AxiosRequestConfig {
 export type Api = <Reply>(request: ApiRequest, replySchema: z.ZodType<Reply>) => Promise<Reply>;
 
 export const TIMEOUTS_MS = {
-  standard: 15_000,
+  /** Sending a sign-in code can wait 20 s on the mail server. */
+  standard: 25_000,
   /** A full push or page on a weak connection. */
   sync: 45_000,
   /** The server gives the model 60 s, and then still has to refund and answer. */

@@ -8,8 +8,8 @@ import type { TradeVersion } from './types';
  * `updatedAt` that it was read with, and that names the version.
  */
 export interface Lineage {
-  /** Another device's version took the place of one that a form may have open. */
-  overtake(seen: NamedVersion, pulled: NamedVersion): void;
+  /** A pulled version takes the place of one that a form may have open. */
+  replace(seen: NamedVersion, pulled: NamedVersion): void;
   baseOf(edited: Trade, current: NamedVersion | undefined): string | null;
   /** The edit is stored, so saving from the same version again, as an undo does, follows on from it. */
   settle(edited: Trade): void;
@@ -17,18 +17,21 @@ export interface Lineage {
 
 export function createLineage(): Lineage {
   const overtaken = new Map<string, string>();
+  // The same content under another time: the server brings a fast clock's time back to its own.
+  const redated = new Map<string, string>();
 
   return {
-    overtake(seen, pulled) {
-      if (!saysTheSame(seen, pulled)) overtaken.set(nameOf(seen.trade), seen.revision);
-      else if (!pulled.isOwn) overtaken.set(nameOf(seen.trade), pulled.revision);
+    replace(seen, pulled) {
+      if (saysTheSame(seen, pulled)) redated.set(nameOf(seen.trade), pulled.revision);
+      else overtaken.set(nameOf(seen.trade), seen.revision);
     },
 
     baseOf(edited, current) {
       if (!current) return null;
+      const name = nameOf(edited);
       const followsOn = edited.updatedAt === current.trade.updatedAt || current.isOwn;
       // A draft from before a restart can't name its version. With no base, the server keeps both.
-      return overtaken.get(nameOf(edited)) ?? (followsOn ? current.revision : null);
+      return overtaken.get(name) ?? (followsOn ? current.revision : redated.get(name)) ?? null;
     },
 
     settle(edited) {

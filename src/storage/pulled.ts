@@ -46,7 +46,7 @@ function editsForTrade(contents: Contents, lineage: Lineage, pulled: PulledTrade
   const version: NamedVersion = { trade, deleted, revision, isOwn: false };
   if (stored) {
     version.isOwn = stored.isOwn && saysTheSame(stored, version);
-    if (!lastPending(contents, trade.id)) lineage.overtake(stored, version);
+    if (!lastPending(contents, trade.id)) lineage.replace(stored, version);
   }
   edits.push(['trades', trade.id, version]);
   return edits;
