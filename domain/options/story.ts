@@ -1,7 +1,7 @@
 import { sum, type Amount } from '../money/decimal';
 import { daysBetween } from '../time/days';
 import { DAY_MS, NEW_YORK, type Day } from '../time/zone';
-import { cashFlow, heldChange, runLeg } from '../trades/leg';
+import { cashFlow, heldChange, openLegs } from '../trades/leg';
 import { dayOfMoment, type Moment } from '../trades/result';
 import type { Execution, Leg } from '../trades/schema';
 
@@ -54,7 +54,11 @@ export function storyOf(legs: readonly Leg[]): Step[] {
 
 /** The earliest expiry among the options still open. */
 export function nearestExpiry(legs: readonly Leg[]): Day | null {
-  return legs.flatMap((leg) => (leg.expiry && runLeg(leg).held > 0n ? leg.expiry : [])).sort()[0] ?? null;
+  return (
+    openLegs(legs)
+      .flatMap((leg) => leg.expiry ?? [])
+      .sort()[0] ?? null
+  );
 }
 
 /** The time from one moment to another. When either has only a date, it is whole market days and not exact. */

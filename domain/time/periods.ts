@@ -27,6 +27,8 @@ const BOUNDS = {
 
 export type Period = keyof typeof BOUNDS;
 
+export const REVIEW_PERIODS = ['week', 'month'] as const;
+
 export const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
 
 /** The week (Monday to Sunday), month, quarter or year that holds a day. */

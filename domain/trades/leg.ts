@@ -69,6 +69,14 @@ export function inRunOrder(executions: readonly Execution[]): readonly Execution
   return ordered;
 }
 
+export function openLegs(legs: readonly Leg[]): Leg[] {
+  return legs.filter((leg) => runLeg(leg).held > 0n);
+}
+
+export function withExecution(legs: readonly Leg[], legId: string, execution: Execution): Leg[] {
+  return legs.map((leg) => (leg.id === legId ? { ...leg, executions: [...leg.executions, execution] } : leg));
+}
+
 /** How an execution moves its leg's open quantity. */
 export function heldChange(execution: Execution): Units {
   return execution.action === 'open' ? toUnits(execution.quantity) : -toUnits(execution.quantity);

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ROUND, SPACE, themedStyles, tint, useTheme, type Tone } from '@/theme';
+import type { IconName } from './glyphs';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  caption?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Sits right after the title. */
+  mark?: ReactNode;
+  /** At the right; it drops under the title when the two don't fit. */
+  value?: ReactNode;
+  /** At the far right. A row that can be pressed gets a chevron here by default. */
+  end?: ReactNode;
+  /** What a screen reader says in place of the row's text. */
+  spoken?: string;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  caption,
+  icon,
+  tone = 'primary',
+  mark,
+  value,
+  end,
+  spoken,
+  onPress,
+}: ListRowProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && <RoundIcon name={icon} tone={tone} />}
+      <View style={styles.middle}>
+        <View style={styles.texts}>
+          <Row gap="xs">
+            <Text variant="strong">{title}</Text>
+            {mark}
+          </Row>
+          {!!caption && <Text variant="caption">{caption}</Text>}
+        </View>
+        {value}
+      </View>
+      {end === undefined ? onPress && <Icon name="chevron_right" size={20} /> : end}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable aria-label={spoken} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+export function RoundIcon({
+  name,
+  tone = 'primary',
+  size = 36,
+}: {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}) {
+  const backgroundColor = tint(useTheme().colors[tone], 0.14);
+  return (
+    <View style={[useStyles().disc, { width: size, height: size, backgroundColor }]}>
+      <Icon name={name} size={Math.round(size * 0.56)} tone={tone} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm + 2,
+    minHeight: 56,
+    paddingVertical: SPACE.sm,
+  },
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 76 },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: ROUND },
+}));

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { DayRange } from '@domain/time/periods';
+import { Card, ListRow, Section } from '@/components/common';
+import { TradeRow } from '@/components/trade/TradeRow';
+import { useEntries } from '@/hooks/useJournal';
+import { formatDay, formatDayAs } from '@/lib/dates';
+
+const SHOWN = 5;
+
+export function RecentTrades({ week }: { week: DayRange }) {
+  const { t } = useTranslation();
+  const entries = useEntries();
+  const recent = entries.filter(({ result }) => result.closed).slice(0, SHOWN);
+
+  if (entries.length === 0) {
+    return (
+      <Card isList>
+        <ListRow
+          icon="upload_file"
+          title={t('dashboard.importTitle')}
+          caption={t('settings.importHow')}
+          onPress={() => router.navigate('/import')}
+        />
+      </Card>
+    );
+  }
+  if (recent.length === 0) return null;
+  return (
+    <Section title={t('dashboard.recent')}>
+      <Card isList>
+        {recent.map((entry) => (
+          <TradeRow
+            key={entry.trade.id}
+            entry={entry}
+            detail={entry.day < week.from ? formatDay(entry.day) : formatDayAs(entry.day, 'EEE')}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Button, ChoiceRow, Toggle } from '@/components/common';
+import { withoutLeg } from '@/validators/layout';
+import { withLeg } from '@/validators/round';
+import type { TradeValues } from '@/validators/tradeValues';
+import { FillInputs } from './FillInputs';
+import { useScope } from './FormScope';
+import { ExpiryInput } from './inputs';
+
+const SIDES = ['buy', 'sell'] as const;
+const KINDS = ['call', 'put', 'stock'] as const;
+
+/** Everything that one leg can have of its own. */
+export function LegOptions({ legId }: { legId: string }) {
+  const { t } = useTranslation();
+  const { values, set, replace } = useScope<TradeValues>();
+  const leg = values.legs.find(({ id }) => id === legId);
+  const [entry] = values.rounds;
+  if (!leg || !entry) return null;
+  const name = `legs.${values.legs.indexOf(leg)}`;
+  const isInEntry = legId in entry.fills;
+
+  return (
+    <>
+      <Toggle
+        label={t('form.side')}
+        options={SIDES}
+        value={leg.side}
+        nameOf={(side) => t(`trade.side.${side}`)}
+        onChange={(side) => set(`${name}.side`, side)}
+      />
+      <Toggle
+        label={t('form.kind')}
+        options={KINDS}
+        value={leg.kind}
+        nameOf={(kind) => t(`trade.kindTitle.${kind}`)}
+        onChange={(kind) => set(`${name}.kind`, kind)}
+      />
+      {leg.kind !== 'stock' && (
+        <ExpiryInput name={`${name}.expiry`} label={t('form.expiry')} otherwise={t('form.asOthers')} />
+      )}
+      {isInEntry && <FillInputs name="rounds.0" leg={leg} />}
+      {values.legs.length > 1 && (
+        <>
+          <ChoiceRow
+            role="checkbox"
+            title={t('form.openedLater')}
+            caption={t('form.openedLaterHow')}
+            isChosen={!isInEntry}
+            onPress={() => set('rounds.0', withLeg(entry, legId, !isInEntry))}
+          />
+          <Button
+            look="danger"
+            label={t('form.removeLeg')}
+            onPress={() => replace(withoutLeg(values, legId))}
+          />
+        </>
+      )}
+    </>
+  );
+}

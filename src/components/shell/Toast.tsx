@@ -1,0 +1,62 @@
+import { useSegments } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Column, IconButton, Text } from '@/components/common';
+import { showToast, useOverlayStore } from '@/stores/overlayStore';
+import { SPACE, themedStyles, tint } from '@/theme';
+
+const SHOWN_MS = 10_000;
+const ABOVE_TAB_BAR = 96;
+
+export function Toast() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const toast = useOverlayStore((overlays) => overlays.toast);
+  const isOverTabs = useSegments()[0] === '(tabs)';
+  const bottom = useSafeAreaInsets().bottom + (isOverTabs ? ABOVE_TAB_BAR : SPACE.lg);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => showToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+
+  function act() {
+    showToast(null);
+    action?.onPress();
+  }
+
+  return (
+    <View role={isError ? 'alert' : 'status'} style={[styles.toast, { bottom }]}>
+      <Column fills>
+        <Text tone={isError ? 'loss' : 'text'}>{message}</Text>
+      </Column>
+      {action && <Button look="plain" label={action.label} onPress={act} />}
+      <IconButton icon="close" label={t('common.dismiss')} onPress={() => showToast(null)} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius }) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    backgroundColor: colors.field,
+    borderColor: colors.outline,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    boxShadow: `0 4px 16px ${tint(colors.scrim, 0.35)}`,
+  },
+}));

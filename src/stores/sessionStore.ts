@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+import type { AccountState } from '@/account/types';
+
+export const useSessionStore = create<AccountState>(() => ({ phase: 'starting' }));
