@@ -1,8 +1,6 @@
 import { createPace, type Pace } from '../pace';
 import { NEW_YORK, type Zone } from '../time/zone';
 import { assembleTrades } from './book/assemble';
-import { createNamer } from './fills/identity';
-import { linkRows } from './fills/link';
 import { readBackup } from './own/backup';
 import { readOwnCsv } from './own/csv';
 import { planRestore } from './own/restore';
@@ -56,9 +54,7 @@ async function planText(text: string, options: ImportOptions, pace: Pace): Promi
   const recognized = (!answers.columns && recognize(table.rows)) || matchByHand(table.rows, answers.columns);
   const { broker } = recognized;
   const statement = await readStatement(table, recognized, { answers, zone, now }, pace.part(0.15, 0.5));
-  await pace.part(0.5, 0.6).each(statement.fills, createNamer(broker.name));
-  linkRows(statement);
-  const trades = await assembleTrades(statement, broker, options, pace.part(0.6, 1));
+  const trades = await assembleTrades(statement, broker, options, pace.part(0.5, 1));
 
   const { fills, skipped, usedZone } = statement;
   return { source: broker.name, ...trades, skipped, fills, usedZone };

@@ -2,21 +2,21 @@ import { groupBy } from '../../groupBy';
 import { min } from '../../money/decimal';
 import { recognizeStrategy } from '../../options/strategy';
 import type { Pace } from '../../pace';
+import { remembered } from '../../remembered';
 import type { Instant } from '../../time/zone';
 import { instrumentOf, withLegs } from '../../trades/regroup';
 import type { Leg, Trade } from '../../trades/schema';
-import type { Broker } from '../brokers/types';
+import type { Broker, CorporateAction } from '../brokers/types';
 import type { Fill } from '../fills/fill';
-import { followingId } from '../fills/identity';
-import { withRemark } from '../fills/sourceKey';
+import { linkRows } from '../fills/link';
+import { createNamer } from '../fills/sourceKey';
 import type { ImportPlan, KnownTrade } from '../plan';
 import type { Statement } from '../read/statement';
 import { bookBatch } from './batch';
 import { effectiveMs, flagTouched } from './corporateActions';
-import type { Draft } from './draft';
-import { loadTrade, sourceKeysOf, type KnownFill } from './journal';
-import { createLedger, type Ledger } from './ledger';
-import { inBatches } from './orders';
+import type { Book, Draft, Run } from './draft';
+import { loadTrade, type KnownFill } from './journal';
+import { inBatches, oldestFirst } from './orders';
 import { withinLimits } from './oversize';
 
 type Assembled = Pick<ImportPlan, 'added' | 'extended' | 'present'>;
@@ -28,33 +28,39 @@ export async function assembleTrades(
   { journal, now }: { journal: readonly KnownTrade[]; now: Date },
   pace: Pace,
 ): Promise<Assembled> {
-  const ledger = createLedger(now);
+  // A fill is named as its own row states it, before other rows can change it.
+  statement.fills = oldestFirst(statement.fills, broker);
+  await pace.part(0, 0.15).each(statement.fills, createNamer(broker.name));
+  linkRows(statement);
+
+  const run: Run = { nowMs: now.getTime(), takenStems: new Set(), changed: [], skipped: statement.skipped };
+  const bookOf = remembered((_ticker: string): Book => ({ positions: new Map(), run }));
   const known = new Map<string, KnownFill>();
   await pace
-    .part(0, 0.2)
-    .each(journal, (each) => loadTrade(each, broker.name, known, ledger.bookOf(each.trade.ticker)));
+    .part(0.15, 0.3)
+    .each(journal, (each) => loadTrade(each, broker.name, known, bookOf(each.trade.ticker)));
 
   const present = new Set<Trade>();
   const fresh = statement.fills.filter((fill) => {
-    const earlier = known.size > 0 ? known.get(fill.sourceKey) : undefined;
+    const earlier = known.size > 0 && known.get(fill.sourceKey);
     if (!earlier) return true;
     const live = earlier.holders.filter(({ deleted }) => !deleted);
     for (const { trade } of live) present.add(trade);
+    fill.isResumed = true;
     fill.left = min(earlier.left ?? 0n, fill.quantity);
     if (live.length === 0 && fill.left === 0n) statement.skipped.push({ line: fill.line, reason: 'deleted' });
     return fill.left > 0n;
   });
-  await bookAll(fresh, statement, broker, ledger, pace.part(0.2, 0.8));
+  await bookAll(fresh, statement.corporateActions, bookOf, pace.part(0.3, 0.8));
 
   const added: Trade[] = [];
   const extended: Assembled['extended'] = [];
-  const freeId = idsFreeIn(journal);
   const updatedAt = now.toISOString();
-  const oldestFirst = ledger.changed.sort((a, b) => a.ms - b.ms);
-  await pace.part(0.8, 1).each(oldestFirst, (draft) => {
+  const drafts = run.changed.sort((a, b) => a.ms - b.ms);
+  await pace.part(0.8, 1).each(drafts, (draft) => {
     withinLimits(draft.legs).forEach((legs, index) => {
       const before = index === 0 ? draft.before : null;
-      const trade = before ? withLegs(before, legs) : newTrade(freeId(legs), draft, legs, updatedAt);
+      const trade = before ? withLegs(before, legs) : newTrade(draft, legs, updatedAt);
       if (draft.needsAttention || draft.isIncomplete) trade.needsAttention = true;
       else if (before) delete trade.needsAttention;
 
@@ -66,43 +72,29 @@ export async function assembleTrades(
   return { added, extended, present: [...present] };
 }
 
-async function bookAll(fills: Fill[], statement: Statement, broker: Broker, ledger: Ledger, pace: Pace) {
-  const latestFirst = [...statement.corporateActions].sort((a, b) => effectiveMs(b) - effectiveMs(a));
-  const actions = groupBy(latestFirst, ({ ticker }) => ticker);
-  function applyActions(ticker: string, untilMs: number): void {
-    const waiting = actions.get(ticker);
-    for (let next; (next = waiting?.[waiting.length - 1]) && effectiveMs(next) <= untilMs; waiting.pop())
-      flagTouched(next, ledger);
+async function bookAll(
+  fills: Fill[],
+  actions: CorporateAction[],
+  bookOf: (ticker: string) => Book,
+  pace: Pace,
+) {
+  const waiting = actions.map((action) => ({ action, ms: effectiveMs(action) })).sort((a, b) => b.ms - a.ms);
+  function applyActionsUntil(ms: number): void {
+    for (let next; (next = waiting[waiting.length - 1]) && next.ms <= ms; waiting.pop())
+      flagTouched(next.action, bookOf(next.action.ticker));
   }
 
-  const resumed = new Set(fills.filter(({ left, quantity }) => left !== quantity));
-  await pace.each(inBatches(fills, broker), (batch) => {
-    applyActions(batch[0].contract.ticker, batch[0].ms);
-    bookBatch(batch, ledger, statement.skipped);
-    for (const fill of batch) {
-      const { lastExecution, left } = fill;
-      if (lastExecution && (left > 0n || resumed.has(fill)))
-        lastExecution.sourceKey = withRemark(lastExecution.sourceKey, 'left', left);
-    }
+  await pace.each(inBatches(fills), (batch) => {
+    if (waiting.length > 0) applyActionsUntil(batch[0].ms);
+    bookBatch(batch, bookOf(batch[0].contract.ticker));
   });
-  for (const ticker of actions.keys()) applyActions(ticker, Infinity);
+  applyActionsUntil(Infinity);
 }
 
-/** A trade takes its first fill's id. The tombstone of an undone import holds no keys, and gives its id up. */
-function idsFreeIn(journal: readonly KnownTrade[]): (legs: readonly Leg[]) => string {
-  const holders = journal.filter(({ trade, deleted }) => !deleted || sourceKeysOf(trade).length > 0);
-  const taken = new Set(holders.map(({ trade }) => trade.id));
-  return (legs) => {
-    let id = legs[0]?.id ?? '';
-    while (taken.has(id)) id = followingId(id, 0n);
-    return id;
-  };
-}
-
-function newTrade(id: string, { ticker }: Draft, legs: Leg[], updatedAt: Instant): Trade {
+function newTrade({ ticker }: Draft, legs: Leg[], updatedAt: Instant): Trade {
   const { strategy, direction } = recognizeStrategy(legs);
   return {
-    id,
+    id: legs[0]?.id ?? '',
     instrument: instrumentOf(legs),
     ticker,
     strategy,

@@ -1,66 +1,57 @@
 import { min, unitsText } from '../../money/decimal';
 import { isRemoval, type Fill } from '../fills/fill';
+import { withRemark } from '../fills/sourceKey';
 import type { SkippedRow, SkipReason } from '../problems';
-import { coveredBy, rolledBy, scaledBy } from './belonging';
-import { clearAdjusted, flagRestruck } from './corporateActions';
+import { joinedBy, rolledBy } from './belonging';
+import { flagRestruck } from './corporateActions';
 import { bookDeliveries } from './deliveries';
-import type { Closing, Ledger } from './ledger';
+import type { Book } from './draft';
+import { close, mayOpen, obstacleTo, open, type Closing } from './ledger';
 import { inOrders, inSpreads, type Fills } from './orders';
 
-/** Books one ticker's fills of one moment. What can't be booked goes to `skipped`. */
-export function bookBatch(batch: Fills, ledger: Ledger, skipped: SkippedRow[]): void {
-  if (batch.length === 1 && !batch[0].event) bookOrder(batch, ledger);
-  else bookTogether(batch, ledger);
-
-  for (const fill of batch) {
-    if (fill.left === 0n) continue;
-    const row: SkippedRow = { line: fill.line, reason: whyLeft(fill, ledger) };
-    skipped.push(fill.left < fill.quantity ? { ...row, quantity: unitsText(fill.left) } : row);
+/** Books one ticker's fills of one moment, and lists what can't be booked among the skipped rows. */
+export function bookBatch(batch: Fills, book: Book): void {
+  const only = batch[0];
+  if (batch.length > 1 || only.event) {
+    bookTogether(batch, book);
+    return batch.forEach((fill) => accountFor(fill, book));
   }
+  if (only.effect !== 'open') close(book, only);
+  if (only.left > 0n && mayOpen(book, only)) open(book, only, joinedBy(batch, book));
+  accountFor(only, book);
 }
 
-function bookTogether(batch: Fills, ledger: Ledger): void {
+function bookTogether(batch: Fills, book: Book): void {
   const trading = batch.filter(({ event }) => !event);
-  const orders = inOrders(trading);
-  orders.forEach((order, index) => bookOrder(order, ledger, orders[index + 1]));
+  inOrders(trading).forEach((order, index, orders) => bookOrder(order, book, orders[index + 1]));
 
-  const ended: Closing[] = [];
-  for (const removal of batch.filter(isRemoval)) ledger.close(removal, ended);
-  for (const closing of ended) clearAdjusted(closing, ledger);
-  bookDeliveries(
-    batch.filter((fill) => fill.event && !isRemoval(fill)),
-    ended,
-    ledger,
-  );
-
+  if (trading.length < batch.length) {
+    const ended: Closing[] = [];
+    const events = batch.filter(({ event }) => event && event !== 'roll');
+    for (const removal of events.filter(isRemoval)) close(book, removal, ended);
+    const deliveries = events.filter((fill) => !isRemoval(fill));
+    bookDeliveries(deliveries, ended, book);
+  }
   // Within a day or a second, a file may list a close before its open.
-  for (const fill of trading) if (fill.left > 0n) bookOrder([fill], ledger);
+  trading.forEach((fill) => fill.left > 0n && bookOrder([fill], book));
 }
 
-function bookOrder(order: readonly Fill[], ledger: Ledger, next?: readonly Fill[]): void {
+function bookOrder(order: readonly Fill[], book: Book, next?: readonly Fill[]): void {
   const closings: Closing[] = [];
-  let opens: Fills | undefined;
-  for (const fill of order) {
-    if (fill.effect !== 'open') ledger.close(fill, closings);
-    if (fill.left === 0n || !ledger.mayOpen(fill) || (next && isCoverOf(next, fill))) continue;
-    if (opens) opens.push(fill);
-    else opens = [fill];
-  }
-  for (const closing of closings) clearAdjusted(closing, ledger);
-  if (opens) for (const spread of inSpreads(opens)) bookOpens(spread, closings, ledger);
+  order.forEach((fill) => fill.effect !== 'open' && close(book, fill, closings));
+  const opens = order.filter(
+    (fill) => fill.left > 0n && mayOpen(book, fill) && !(next && isCoverOf(next, fill)),
+  );
+  if (opens.length > 0) inSpreads(opens as Fills).forEach((spread) => bookOpens(spread, closings, book));
 }
 
-function bookOpens(opens: Fills, closings: readonly Closing[], ledger: Ledger): void {
-  const book = ledger.bookOf(opens[0].contract.ticker);
+function bookOpens(opens: Fills, closings: readonly Closing[], book: Book): void {
   const rolled = closings.length > 0 ? rolledBy(opens, closings) : closings;
-  let draft = rolled[0]?.position.draft;
-  if (!draft && book.size > 0) draft = scaledBy(opens, book) ?? coveredBy(opens, book);
-
-  for (const { execution } of rolled) execution.event = 'roll';
-  for (const fill of opens) {
-    if (rolled.length > 0) fill.event = 'roll';
-    draft = ledger.open(fill, draft);
+  if (rolled.length > 0) {
+    for (const { execution } of rolled) execution.event = 'roll';
+    for (const fill of opens) fill.event = 'roll';
   }
+  opens.reduce((draft, fill) => open(book, fill, draft), rolled[0]?.position.draft ?? joinedBy(opens, book));
 }
 
 /** A plain Buy that is listed just before a short sale of the same moment covers it. */
@@ -70,11 +61,20 @@ function isCoverOf(next: readonly Fill[], { effect, side, contract }: Fill): boo
   return following?.effect === 'open' && following.side !== side;
 }
 
-function whyLeft(fill: Fill, ledger: Ledger): SkipReason {
-  const obstacle = ledger.obstacleTo(fill);
+function accountFor(fill: Fill, book: Book): void {
+  const { line, left, lastExecution } = fill;
+  if (lastExecution && (left > 0n || fill.isResumed))
+    lastExecution.sourceKey = withRemark(lastExecution.sourceKey, 'left', left);
+  if (left === 0n) return;
+  const row: SkippedRow = { line, reason: whyLeft(fill, book) };
+  book.run.skipped.push(left < fill.quantity ? { ...row, quantity: unitsText(left) } : row);
+}
+
+function whyLeft(fill: Fill, book: Book): SkipReason {
+  const obstacle = obstacleTo(book, fill);
   if (obstacle?.draft.standing === 'deleted') {
     obstacle.held -= min(obstacle.held, fill.left);
     return 'deleted';
   }
-  return obstacle || flagRestruck(fill, ledger) ? 'afterCorporateAction' : 'openedEarlier';
+  return obstacle || flagRestruck(fill, book) ? 'afterCorporateAction' : 'openedEarlier';
 }

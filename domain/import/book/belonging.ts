@@ -2,7 +2,7 @@ import { sum } from '../../money/decimal';
 import { sharesIn } from '../fills/cash';
 import type { Fill } from '../fills/fill';
 import { allPositions, type Book, type Draft, type Position } from './draft';
-import type { Closing } from './ledger';
+import { positionIn, type Closing } from './ledger';
 import { byContract, isLooselyLinked, quantityLeft, type Fills } from './orders';
 
 /** The closes of the same order that these opens replace, all in one trade. Empty when it is no roll. */
@@ -33,22 +33,26 @@ export function rolledBy(opens: Fills, closings: readonly Closing[]): Closing[] 
   return [];
 }
 
-/** The open trade that already holds every contract that these opens add to. */
-export function scaledBy(opens: Fills, book: Book): Draft | undefined {
-  const holds = (draft: Draft, fill: Fill) =>
-    book
-      .get(fill.contract.name)
-      ?.some((position) => position.draft === draft && canJoin(fill, position, fill.side));
-  return book.get(opens[0].contract.name)?.find(({ draft }) => opens.every((fill) => holds(draft, fill)))
-    ?.draft;
+/** The open trade that these opens add to, if any. */
+export function joinedBy(opens: Fills, book: Book): Draft | undefined {
+  return book.positions.size > 0 ? (scaledBy(opens, book) ?? coveredBy(opens, book)) : undefined;
+}
+
+/** The trade that already holds every one of their contracts. */
+function scaledBy(opens: Fills, book: Book): Draft | undefined {
+  const first = opens[0];
+  const holdsAll = (position: Position) =>
+    canJoin(first, position, first.side) &&
+    opens.every((fill) => fill === first || positionIn(book, position.draft, fill));
+  return book.positions.get(first.contract.name)?.find(holdsAll)?.draft;
 }
 
 /** The trade whose assigned shares these calls are written against, as in the wheel. */
-export function coveredBy(opens: Fills, book: Book): Draft | undefined {
+function coveredBy(opens: Fills, book: Book): Draft | undefined {
   const isShortCall = (side: Fill['side'], kind: string) => side === 'sell' && kind === 'call';
   if (!opens.every(({ side, contract }) => isShortCall(side, contract.kind))) return undefined;
 
-  return book.get('stock')?.find((shares) => {
+  return book.positions.get('stock')?.find((shares) => {
     if (!canJoin(opens[0], shares, 'buy') || shares.leg.executions[0]?.event !== 'assignment') return false;
     const written = allPositions(book).filter(
       ({ draft, leg }) => draft === shares.draft && isShortCall(leg.side, leg.kind),

@@ -2,10 +2,11 @@ import { min } from '../../money/decimal';
 import type { Leg } from '../../trades/schema';
 import { sharesIn } from '../fills/cash';
 import { deliversFor, type Fill } from '../fills/fill';
-import type { Closing, Ledger } from './ledger';
+import type { Book } from './draft';
+import { close, mayOpen, open, type Closing } from './ledger';
 
 /** Books the shares of assignments and exercises, in the trades of the options that have just ended. */
-export function bookDeliveries(deliveries: readonly Fill[], ended: readonly Closing[], ledger: Ledger): void {
+export function bookDeliveries(deliveries: readonly Fill[], ended: readonly Closing[], book: Book): void {
   const claims = ended.map(({ fill, position, quantity }) => ({
     removal: fill,
     draft: position.draft,
@@ -20,12 +21,12 @@ export function bookDeliveries(deliveries: readonly Fill[], ended: readonly Clos
       const shares = min(claim.shares, fill.left);
       const leftAfter = fill.left - shares;
       claim.shares -= shares;
-      if (fill.effect !== 'open') ledger.close(fill, [], { first: claim.draft, leave: leftAfter });
-      if (fill.left > leftAfter && (ledger.mayOpen(fill) || isSpreadAssigned(fill, claim.draft.legs)))
-        ledger.open(fill, claim.draft, fill.left - leftAfter);
+      if (fill.effect !== 'open') close(book, fill, [], { first: claim.draft, leave: leftAfter });
+      if (fill.left > leftAfter && (mayOpen(book, fill) || isSpreadAssigned(fill, claim.draft.legs)))
+        open(book, fill, claim.draft, fill.left - leftAfter);
     }
-    if (fill.effect !== 'open') ledger.close(fill, []);
-    if (fill.left > 0n && ledger.mayOpen(fill)) ledger.open(fill, own[0]?.draft);
+    if (fill.effect !== 'open') close(book, fill);
+    if (fill.left > 0n && mayOpen(book, fill)) open(book, fill, own[0]?.draft);
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Units } from '../../money/decimal';
 import type { Leg, Trade } from '../../trades/schema';
+import type { SkippedRow } from '../problems';
 
 /** A trade while fills are being added to it. */
 export interface Draft {
@@ -11,6 +12,9 @@ export interface Draft {
   standing: 'own' | 'handLogged' | 'deleted';
   /** Of its first fill. */
   ms: number;
+  /** Empty until it takes a fill. */
+  idStem: string;
+  idsUsed: number;
   isChanged: boolean;
   /** A corporate action touched it, so it takes no more fills. */
   needsAttention: boolean;
@@ -27,23 +31,55 @@ export interface Position {
   lastMs: number;
 }
 
+/** What all the books of one import share. */
+export interface Run {
+  nowMs: number;
+  takenStems: Set<string>;
+  /** Every trade that was started or changed. */
+  changed: Draft[];
+  skipped: SkippedRow[];
+}
+
 /** One ticker's open legs by contract name, oldest first. */
-export type Book = Map<string, Position[]>;
+export interface Book {
+  positions: Map<string, Position[]>;
+  run: Run;
+}
+
+export function newDraft(ticker: string, ms: number): Draft {
+  return {
+    ticker,
+    legs: [],
+    before: null,
+    standing: 'own',
+    ms,
+    idStem: '',
+    idsUsed: 0,
+    isChanged: false,
+    needsAttention: false,
+    isIncomplete: false,
+  };
+}
+
+export function markChanged({ run }: Book, draft: Draft): void {
+  if (!draft.isChanged) run.changed.push(draft);
+  draft.isChanged = true;
+}
 
 export function addPosition(book: Book, name: string, position: Position): void {
-  const positions = book.get(name);
-  if (!positions) return void book.set(name, [position]);
+  const positions = book.positions.get(name);
+  if (!positions) return void book.positions.set(name, [position]);
   const newest = positions[positions.length - 1];
   positions.push(position);
   if (newest && newest.openedMs > position.openedMs) positions.sort((a, b) => a.openedMs - b.openedMs);
 }
 
 export function removePosition(book: Book, name: string, position: Position): void {
-  const positions = book.get(name) ?? [];
-  if (positions.length === 1) book.delete(name);
+  const positions = book.positions.get(name) ?? [];
+  if (positions.length === 1) book.positions.delete(name);
   else positions.splice(positions.indexOf(position), 1);
 }
 
 export function allPositions(book: Book): Position[] {
-  return [...book.values()].flat();
+  return [...book.positions.values()].flat();
 }

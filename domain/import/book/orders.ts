@@ -7,21 +7,23 @@ import type { Fill } from '../fills/fill';
 
 export type Fills = [Fill, ...Fill[]];
 
-/** Each ticker's fills in time order, cut into those of one moment or order. With only dates, of one day. */
-export function inBatches(fills: readonly Fill[], broker: Broker): Fills[] {
-  const oldestFirst = isNewestFirst(fills, broker) ? [...fills].reverse() : fills;
+/** Within a day, a file that has only dates tells the order of its fills by nothing but their lines. */
+export function oldestFirst(fills: readonly Fill[], broker: Broker): Fill[] {
+  return (isNewestFirst(fills, broker) ? [...fills].reverse() : [...fills]).sort(byMs);
+}
+
+/** Cuts fills into those of one ticker and one moment or order. With only dates, a moment is a day. */
+export function inBatches(fills: readonly Fill[]): Fills[] {
   const batches: Fills[] = [];
-  for (const sameTicker of groupBy(oldestFirst, (fill) => fill.contract.ticker).values()) {
-    let batch: Fills | undefined;
-    let last = sameTicker[0];
-    for (const fill of sameTicker.sort((a, b) => a.ms - b.ms)) {
-      const isSameOrder =
-        fill.order !== undefined && fill.order === last.order && fill.ms - last.ms < DAY_MS / 2;
-      if (batch && (fill.ms === last.ms || isSameOrder)) batch.push(fill);
-      else batches.push((batch = [fill]));
-      last = fill;
-    }
-  }
+  const latest = new Map<string, Fills>();
+  [...fills].sort(byMs).forEach((fill) => {
+    let batch = latest.get(fill.contract.ticker);
+    const last = batch?.[batch.length - 1];
+    const gap = last ? fill.ms - last.ms : Infinity;
+    if (gap === 0 || (fill.order && fill.order === last?.order && gap < DAY_MS / 2)) return batch?.push(fill);
+    batches.push((batch = [fill]));
+    return latest.set(fill.contract.ticker, batch);
+  });
   return batches;
 }
 
@@ -88,15 +90,13 @@ function isBuyWrite(shares: Fills, calls: Fills): boolean {
   );
 }
 
-/** Only the file's order tells which of a day's fills came first. */
 function isNewestFirst(fills: readonly Fill[], { listsNewestFirst, hasSections }: Broker): boolean {
-  let rises = 0;
-  let falls = 0;
-  let previous = fills[0]?.when.ms ?? 0;
-  for (const { when } of fills) {
-    if (when.ms > previous) rises++;
-    else if (when.ms < previous) falls++;
-    previous = when.ms;
-  }
-  return listsNewestFirst ? falls >= rises : falls > 0 && rises === 0 && !hasSections;
+  const rises = (fill: Fill, index: number) => fill.ms < (fills[index + 1] ?? fill).ms;
+  const falls = (fill: Fill, index: number) => fill.ms > (fills[index + 1] ?? fill).ms;
+  if (listsNewestFirst) return fills.filter(falls).length >= fills.filter(rises).length;
+  return !hasSections && !fills.some(rises) && fills.some(falls);
+}
+
+function byMs(a: Fill, b: Fill): number {
+  return a.ms < b.ms ? -1 : a.ms > b.ms ? 1 : 0;
 }

@@ -1,8 +1,8 @@
+import { derivedId } from '../../ids';
 import { LIMITS } from '../../limits';
 import { min, toUnits, unitsText, type Units } from '../../money/decimal';
 import { byTime } from '../../trades/leg';
 import type { Execution, Leg } from '../../trades/schema';
-import { followingId } from '../fills/identity';
 
 /** Spreads legs over as many trades as the limits call for. No fill and no cent is lost. */
 export function withinLimits(legs: Leg[]): Leg[][] {
@@ -57,7 +57,7 @@ function take(queue: Execution[], quantity: Units): Execution[] {
     if (whole > wanted) {
       const fees = (toUnits(next.fees) * wanted) / whole;
       const rest = { quantity: unitsText(whole - wanted), fees: unitsText(toUnits(next.fees) - fees) };
-      queue.push({ ...next, ...rest, id: followingId(next.id, 0n) });
+      queue.push({ ...next, ...rest, id: derivedId('rest of', next.id) });
       next = { ...next, quantity: unitsText(wanted), fees: unitsText(fees) };
     }
     taken.push(next);

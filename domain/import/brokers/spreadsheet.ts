@@ -57,16 +57,19 @@ const CASH_ENTRY = /dividend|interest|deposit|withdraw|fee|tax/;
 
 function read(row: Row): Reading {
   const word = row.word('side');
-  if (CASH_ENTRY.test(word) || (!row.text('symbol') && !actionNamed(word))) return 'notATrade';
-  if (namesCorporateAction(word)) return row.corporateAction();
-  if (word.includes('transfer')) return 'transfer';
+  const named = actionNamed(word);
+  if (!named) {
+    if (CASH_ENTRY.test(word) || !row.text('symbol')) return 'notATrade';
+    if (namesCorporateAction(word)) return row.corporateAction();
+    if (word.includes('transfer')) return 'transfer';
+  }
   if (row.has('status') && /cancel|reject|fail|pending|working/.test(row.word('status'))) return 'cancelled';
   // The currency symbol is only for display, so a file that keeps to any one currency is fine.
   if (!row.isInDollars() && row.wordsIn('currency').size > 1) return 'otherCurrency';
 
   const when = row.when();
   const contract = row.contract();
-  const action = actionOf(row, word);
+  const action = (row.has('effect') && actionNamed(word + row.word('effect'))) || named || actionBySign(row);
   const isRemoved = action.event !== undefined && action.event !== 'settlement';
   if (action.event && contract.kind === 'stock') row.reject('side');
   return {
@@ -82,10 +85,9 @@ function read(row: Row): Reading {
   };
 }
 
-function actionOf(row: Row, word: string): Action {
-  if (!row.has('side')) return row.requiredNumber('quantity') < 0n ? SELL : BUY;
-  const withEffect = row.has('effect') ? actionNamed(word + row.word('effect')) : undefined;
-  return withEffect ?? actionNamed(word) ?? row.reject('side');
+function actionBySign(row: Row): Action {
+  if (row.has('side')) row.reject('side');
+  return row.requiredNumber('quantity') < 0n ? SELL : BUY;
 }
 
 /** A negative fee is a rebate, unless the file writes every cost that way. */

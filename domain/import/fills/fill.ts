@@ -19,18 +19,22 @@ export interface Fill extends Pick<Action, 'side' | 'effect'> {
   quantity: Units;
   price: Units;
   fees: Units;
+  quantityText: string;
+  priceText: string;
+  feesText: string;
   order: string | undefined;
   isCancellation: boolean;
   /** The file leaves out money that belongs to it. */
   isIncomplete: boolean;
-  id: string;
+  /** An earlier import brought in part of it. */
+  isResumed: boolean;
   sourceKey: string;
   /** The quantity that is in no trade yet. */
   left: Units;
   lastExecution: Execution | undefined;
 }
 
-export function toFill(stated: StatedFill, line: number): Fill {
+export function toFill(stated: StatedFill, line: number, textOf: (value: Units) => string): Fill {
   const { action, contract, when, quantity } = stated;
   const { price, fees } = stated.isCancellation ? { price: stated.price ?? 0n, fees: 0n } : reconcile(stated);
   const endsOption = action.event !== undefined && contract.kind !== 'stock';
@@ -46,10 +50,13 @@ export function toFill(stated: StatedFill, line: number): Fill {
     quantity,
     price,
     fees,
+    quantityText: textOf(quantity),
+    priceText: textOf(price),
+    feesText: textOf(fees),
     order: stated.order,
     isCancellation: stated.isCancellation === true,
     isIncomplete: false,
-    id: '',
+    isResumed: false,
     sourceKey: '',
     left: quantity,
     lastExecution: undefined,

@@ -1,5 +1,5 @@
 import { groupBy } from '../../groupBy';
-import { abs } from '../../money/decimal';
+import { abs, unitsText } from '../../money/decimal';
 import { DAY_MS, NEW_YORK } from '../../time/zone';
 import type { SkipReason } from '../problems';
 import type { Statement } from '../read/statement';
@@ -78,7 +78,7 @@ function addPayouts(removals: Fill[], { payouts, skipped }: Statement): void {
     skipped.push({ line, reason: removal ? 'repeat' : 'notATrade' });
     if (!removal) continue;
     removal.event = 'settlement';
-    removal.price = pricePaid(abs(cash), removal.quantity, removal.contract);
+    removal.priceText = unitsText(pricePaid(abs(cash), removal.quantity, removal.contract));
   }
 }
 

@@ -37,13 +37,13 @@ const SHOWN_LENGTH = 40;
 
 /** One object serves every row of a table, and works each distinct value out once. */
 export function createCells<F extends string>(table: NamedTable<F>, spelling: Spelling): Cells<F> {
-  const columns = new Map(Object.entries<number | undefined>(table.columns));
-  const columnOf = (field: F) => columns.get(field) ?? -1;
+  const { columns } = table;
+  const columnOf = (field: F) => columns[field] ?? -1;
   const wordFor = remembered(wordOf);
   let current: TableRow;
 
   function text(field: F): string {
-    const column = columns.get(field);
+    const column = columns[field];
     const cell = column === undefined ? undefined : current.cells[column];
     if (!cell) return '';
     return cell.length > LONGEST_VALUE ? cell.trim().slice(0, LONGEST_VALUE) : cell.trim();
@@ -55,28 +55,33 @@ export function createCells<F extends string>(table: NamedTable<F>, spelling: Sp
     return skipRow(value ? { reason: 'unreadable', column, value } : { reason: 'missing', column });
   }
 
+  function perColumn<T>(read: (value: string, column: number) => T) {
+    const fields = Object.keys(columns) as F[];
+    const readers = fields.map((field) => [
+      field,
+      remembered((value: string) => read(value, columnOf(field))),
+    ]);
+    return Object.fromEntries(readers) as Partial<Record<F, (value: string) => T>>;
+  }
+
   const askAbout = (about: ValueQuestion['about'], value: string) =>
     ask({ about, line: current.line, value });
-  const numbersIn = remembered((field: F) =>
-    remembered((value: string) =>
-      readNumber(value, () => spelling.decimalMark(columnOf(field)) ?? askAbout('decimalMark', value)),
-    ),
+  const numbers = perColumn((value, column) =>
+    readNumber(value, () => spelling.decimalMark(column) ?? askAbout('decimalMark', value)),
   );
-  const daysIn = remembered((field: F) =>
-    remembered((value: string) =>
-      readDay(value, () => spelling.dateOrder(columnOf(field), value) ?? askAbout('dateOrder', value)),
-    ),
+  const days = perColumn((value, column) =>
+    readDay(value, () => spelling.dateOrder(column, value) ?? askAbout('dateOrder', value)),
   );
 
   function number(field: F, value = text(field)): Units | null {
     return value === '' || value === '--' || value === '-'
       ? null
-      : (numbersIn(field)(value) ?? reject(field));
+      : (numbers[field]?.(value) ?? reject(field));
   }
 
   return {
     moveTo: (row) => void (current = row),
-    has: (field) => columns.get(field) !== undefined,
+    has: (field) => columns[field] !== undefined,
     text,
     word: (field) => wordFor(text(field)),
     wordsIn: remembered(
@@ -85,7 +90,7 @@ export function createCells<F extends string>(table: NamedTable<F>, spelling: Sp
     ),
     number,
     requiredNumber: (field) => number(field) ?? reject(field),
-    day: (field, value) => daysIn(field)(value) ?? reject(field),
+    day: (field, value) => days[field]?.(value) ?? reject(field),
     negativesAreCosts: (field) =>
       (spelling.negativeFees(columnOf(field)) ?? askAbout('negativeFees', text(field))) === 'costs',
     reject,

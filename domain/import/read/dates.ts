@@ -32,7 +32,9 @@ const SERIAL_EPOCH = 25_569;
 
 const DATE_PART =
   /^(?:\d{8}|\d{5}(?!\d)|\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}|\d{1,2}[-. ]*[a-z]{3,9}[-., ]*\d{2,4}|[a-z]{3,9}[-. ]+\d{1,2}[-, ]+\d{2,4})/i;
+const YEAR_FIRST = /^\d{4}[-/.]?(\d\d?)[-/.]?(\d\d?)$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](?:\d{4}|\d\d)(?!\d)/;
+const PLAIN_CLOCK = /^[01]\d:[0-5]\d:[0-5]\d$/;
 const CLOCK =
   /^(?:(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?|(\d\d?)(\d\d)(\d\d))\s*(?:([ap])\.?m\.?)?\s*([a-z]*)\s*(?:([+-])(\d\d?):?(\d\d)?)?$/i;
 
@@ -46,15 +48,16 @@ export function splitDate(text: string): { date: string; time: string } | null {
 
 /** Reads a date in any usual spelling. `order` is consulted only when both orders give a date. */
 export function readDay(text: string, order: () => DateOrder): Day | null {
-  if (isSerial(text)) return text >= '30000' ? dayAt((+text - SERIAL_EPOCH) * DAY_MS) : null;
-  if (/^\d{8}$/.test(text)) return toDay(text.slice(0, 4), +text.slice(4, 6), +text.slice(6));
+  if (isSerial(text))
+    return text >= '30000' ? new Date((+text - SERIAL_EPOCH) * DAY_MS).toISOString().slice(0, 10) : null;
+  const yearFirst = YEAR_FIRST.exec(text);
+  if (yearFirst) return toDay(text.slice(0, 4), Number(yearFirst[1]), Number(yearFirst[2]));
 
   const [first = '', second = '', third = '', extra] = text.toLowerCase().match(/\d+|[a-z]+/g) ?? [];
   const monthOf = (name: string) => MONTHS.indexOf(name.slice(0, 3)) + 1;
   if (extra) return null;
   if (monthOf(first)) return toDay(third, monthOf(first), +second);
   if (monthOf(second)) return toDay(third, monthOf(second), +first);
-  if (first.length === 4) return toDay(first, +second, +third);
 
   const monthFirst = toDay(third, +first, +second);
   const dayFirst = toDay(third, +second, +first);
@@ -71,6 +74,7 @@ export function dateOrderShownBy(text: string): DateOrder | null {
 
 /** Reads `9:31 AM`, `093127`, `09:31:27-0500`, or a spreadsheet's fraction of a day. */
 export function readClock(text: string): Clock | null {
+  if (PLAIN_CLOCK.test(text)) return { ms: Date.parse(`1970-01-01T${text}Z`), offsetMs: null };
   const found = CLOCK.exec(text);
   if (!found) {
     if (!/^0?[.,]\d+$/.test(text)) return null;
@@ -99,11 +103,8 @@ function isSerial(text: string): boolean {
 
 function toDay(yearText: string, month: number, day: number): Day | null {
   const year = yearText.length === 2 ? +yearText + (+yearText > 70 ? 1900 : 2000) : +yearText;
-  const date = new Date(Date.UTC(year, month - 1, day));
-  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
-  return exists && year > 1970 && year < 2200 ? dayAt(date.getTime()) : null;
-}
-
-function dayAt(ms: number): Day {
-  return new Date(ms).toISOString().slice(0, 10);
+  const exists =
+    month >= 1 && month <= 12 && day >= 1 && Date.UTC(year, month - 1, day) < Date.UTC(year, month);
+  if (!exists || year <= 1970 || year >= 2200) return null;
+  return [year, month < 10 ? `0${month}` : month, day < 10 ? `0${day}` : day].join('-');
 }

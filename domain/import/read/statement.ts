@@ -1,5 +1,7 @@
 import { LIMITS } from '../../limits';
+import { unitsText } from '../../money/decimal';
 import type { Pace } from '../../pace';
+import { remembered } from '../../remembered';
 import { HOUR_MS, type Zone } from '../../time/zone';
 import type { CorporateAction, Payout, Reading } from '../brokers/types';
 import { toFill, type Fill } from '../fills/fill';
@@ -41,6 +43,7 @@ export async function readStatement(
   const statement: Statement = { fills: [], corporateActions: [], payouts: [], skipped: [], usedZone: false };
   const symbols = createSymbolReader();
   const timeline = createTimeline(zone);
+  const textOf = remembered(unitsText);
   const nowMs = now.getTime();
   const isFuture = ({ ms, stamp, tradeDate }: When) =>
     tradeDate ? stamp > nowMs + EARLIEST_ZONE_MS : ms > nowMs + LIMITS.clockSkewMs;
@@ -49,7 +52,7 @@ export async function readStatement(
     if (typeof reading !== 'string' && reading.when.isLocal) statement.usedZone = true;
     if (typeof reading === 'string') statement.skipped.push({ line, reason: reading });
     else if (isFuture(reading.when)) statement.skipped.push({ line, reason: 'future' });
-    else if (reading.is === 'fill') statement.fills.push(toFill(reading, line));
+    else if (reading.is === 'fill') statement.fills.push(toFill(reading, line, textOf));
     else if (reading.is === 'payout') statement.payouts.push({ ...reading, line });
     else {
       statement.corporateActions.push(reading);

@@ -24,24 +24,22 @@ export function createTimeline(zone: Zone): Timeline {
     stamp: Date.parse(day),
     isLocal: false,
   }));
-  const inZone = (day: Day, ms: number) =>
-    Date.parse(zone.instantAt(day, new Date(ms).toISOString().slice(11, -1)));
-  const midnights = remembered((day: Day) => {
-    const local = inZone(day, 0);
-    return { utc: Date.parse(day), local, clocksChange: inZone(day, 23 * HOUR_MS) - local !== 23 * HOUR_MS };
-  });
+  const msAt = (day: Day, time: string) => Date.parse(zone.instantAt(day, time));
+  const midnights = remembered((day: Day) => ({
+    utc: Date.parse(day),
+    local: msAt(day, '12:00:00') - 12 * HOUR_MS,
+  }));
 
   return (day, clock) => {
     // Spreadsheets write a bare date as midnight.
     if (!clock || (clock.ms === 0 && clock.offsetMs === null)) return wholeDay(day);
-    const { utc, local, clocksChange } = midnights(day);
+    const { utc, local } = midnights(day);
     const stamp = utc + clock.ms - (clock.offsetMs ?? 0);
     if (clock.offsetMs !== null) return { ms: stamp, tradeDate: undefined, stamp, isLocal: false };
-    return {
-      ms: clocksChange ? inZone(day, clock.ms) : local + clock.ms,
-      tradeDate: undefined,
-      stamp,
-      isLocal: true,
-    };
+
+    // Clocks only ever change at night, so noon's offset holds for the rest of the day.
+    const isNight = clock.ms < 4 * HOUR_MS || clock.ms >= 22 * HOUR_MS;
+    const ms = isNight ? msAt(day, new Date(clock.ms).toISOString().slice(11, -1)) : local + clock.ms;
+    return { ms, tradeDate: undefined, stamp, isLocal: true };
   };
 }

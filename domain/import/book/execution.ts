@@ -1,0 +1,58 @@
+import { unitsText, type Units } from '../../money/decimal';
+import { marketClose } from '../../time/zone';
+import type { Execution } from '../../trades/schema';
+import type { Fill } from '../fills/fill';
+import { markChanged, type Book, type Draft, type Position } from './draft';
+import { idStemFor, numberedId } from './ids';
+
+/** Adds all or part of a fill to a leg. Parts share the fill's fees, and the last takes the remainder. */
+export function writeExecution(
+  book: Book,
+  fill: Fill,
+  position: Position,
+  action: Execution['action'],
+  quantity: Units,
+): Execution {
+  const { draft } = position;
+  const { event, tradeDate, left } = fill;
+  const ms = Math.min(event ? eventTime(fill, position) : fill.ms, book.run.nowMs);
+  const isWhole = quantity === fill.quantity;
+  const execution: Execution = {
+    id: nextId(book, draft, fill),
+    action,
+    quantity: isWhole ? fill.quantityText : unitsText(quantity),
+    price: fill.priceText,
+    fees: isWhole ? fill.feesText : unitsText(feesOn(fill, left) - feesOn(fill, left - quantity)),
+    executedAt: new Date(ms).toISOString(),
+    sourceKey: fill.sourceKey,
+  };
+  if (event) execution.event = event;
+  if (tradeDate) execution.tradeDate = tradeDate;
+  if (fill.isIncomplete) draft.isIncomplete = true;
+  if (ms > position.lastMs) position.lastMs = ms;
+
+  fill.left = isWhole ? 0n : left - quantity;
+  fill.lastExecution = execution;
+  position.leg.executions.push(execution);
+  return execution;
+}
+
+export function nextId(book: Book, draft: Draft, fill: Fill): string {
+  if (!draft.idStem) {
+    // A sale through zero can be the first fill of two trades, so its second part has a name of its own.
+    let name = fill.left === fill.quantity ? fill.sourceKey : `${fill.sourceKey} ${fill.left}`;
+    while (book.run.takenStems.has((draft.idStem = idStemFor(name)))) name = draft.idStem;
+    markChanged(book, draft);
+  }
+  return numberedId(draft.idStem, draft.idsUsed++);
+}
+
+function feesOn({ fees, quantity }: Fill, part: Units): Units {
+  return (fees * part) / quantity;
+}
+
+/** An expiry is at the market's close, or at the leg's last fill where that came later. */
+function eventTime({ ms, event, tradeDate }: Fill, { lastMs }: Position): number {
+  if (!tradeDate || (event !== 'expiry' && event !== 'settlement')) return ms;
+  return Math.max(Date.parse(marketClose(tradeDate)), lastMs);
+}
