@@ -117,7 +117,7 @@ export async function openDatabase({ space, crashes, zone, now }: DatabaseOption
 
   function writeSummary(): Promise<void> {
     const snapshot = shown.getState();
-    return summaries.write(snapshot, snapshot.zone.dayOf(now().toISOString()));
+    return summaries.write(snapshot, memory.view.openEntries(), snapshot.zone.dayOf(now().toISOString()));
   }
 
   if (!summary) await loadOnce();

@@ -7,6 +7,8 @@ import type { JournalEntry } from './types';
 /** The journal's ordered list. An update costs by the trades that changed, and leaves other entries alone. */
 export interface EntryList {
   get(tradeId: string): JournalEntry | undefined;
+  /** In the same order as the whole list. */
+  open(): readonly JournalEntry[];
   /** Works a trade out ahead of its update, so that this can be done in slices. Throws if it makes no sense. */
   prepare(trade: Trade): void;
   update(contents: Contents, tradeIds: Iterable<string>, conflicted: Set<string>): readonly JournalEntry[];
@@ -16,6 +18,7 @@ export function createEntryList(zone: Zone): EntryList {
   const byId = new Map<string, JournalEntry>();
   const prepared = new Map<Trade, Entry>();
   let ordered: readonly JournalEntry[] = [];
+  let open: readonly JournalEntry[] = [];
 
   function entryOf(contents: Contents, tradeId: string, hasConflict: boolean): JournalEntry | undefined {
     const version = currentVersion(contents, tradeId);
@@ -38,6 +41,7 @@ export function createEntryList(zone: Zone): EntryList {
 
   return {
     get: (tradeId) => byId.get(tradeId),
+    open: () => open,
 
     prepare(trade) {
       if (byId.get(trade.id)?.trade !== trade && !prepared.has(trade))
@@ -57,8 +61,8 @@ export function createEntryList(zone: Zone): EntryList {
         else byId.delete(tradeId);
       }
       prepared.clear();
-      if (removed.length > 0) ordered = merge(ordered, removed, 'remove');
-      if (added.length > 0) ordered = merge(ordered, added, 'add');
+      ordered = merge(merge(ordered, removed, 'remove'), added, 'add');
+      open = merge(merge(open, removed.filter(isOpen), 'remove'), added.filter(isOpen), 'add');
       return ordered;
     },
   };
@@ -66,6 +70,7 @@ export function createEntryList(zone: Zone): EntryList {
 
 /** Finds each entry's place by bisection, and copies the runs between those places whole. */
 function merge(ordered: readonly JournalEntry[], changed: JournalEntry[], mode: 'add' | 'remove') {
+  if (changed.length === 0) return ordered;
   changed.sort(newestFirst);
   if (ordered.length === 0) return changed;
 
@@ -97,4 +102,8 @@ function placeOf(entry: JournalEntry, ordered: readonly JournalEntry[], from: nu
     else high = middle;
   }
   return low;
+}
+
+function isOpen({ result }: JournalEntry): boolean {
+  return result.closed === null;
 }

@@ -5,7 +5,6 @@ import { settingsSchema } from '@domain/settings';
 import { periodAround } from '@domain/time/periods';
 import type { Day, Zone } from '@domain/time/zone';
 import { newestFirst, toEntry } from '@domain/trades/entry';
-import type { Trade } from '@domain/trades/schema';
 import { StorageError } from './storageError';
 import type { JournalEntry, JournalSnapshot } from './types';
 import type { UserSpace } from './userSpace';
@@ -16,116 +15,115 @@ export interface SummaryStore {
   /** Null when there is none to trust; the journal is then loaded first. */
   read(zone: Zone): Promise<JournalSnapshot | null>;
   /** Never rejects, since nothing is lost without a summary. */
-  write(snapshot: JournalSnapshot, today: Day): Promise<void>;
+  write(snapshot: JournalSnapshot, open: readonly JournalEntry[], today: Day): Promise<void>;
 }
 
-/** Two values, so that a sync which only clears a pending mark doesn't write the trades again. */
+type StoredEntry = Omit<JournalEntry, 'result' | 'day'>;
+
+/** Removed before any other part changes and written last, so the parts agree whenever it exists. */
 const FIGURES = 'summary:figures';
-const LISTS = 'summary:lists';
+const DAYS = 'summary:days';
+/** By the first digit of the trade's id, so that a save writes a sixteenth of the week again. */
+const LISTS = [...'0123456789abcdef'].map((digit) => `summary:trades:${digit}`);
 
 const RECENT_CLOSED = 5;
-const MAX_LISTS_SIZE = 120_000;
+const MAX_OPEN = 200;
+const MAX_LIST_SIZE = 100_000;
 
 const figuresSchema = z.object({
   settings: settingsSchema,
   credits: z.object({ balance: z.int(), refreshedAt: z.string() }).nullable(),
   xp: z.int(),
   pendingCount: z.int(),
-  marks: z.array(
-    z.tuple([
-      z.string(),
-      z.int().nullable(),
-      z.enum(['synced', 'pending', 'conflict']),
-      z.string().nullable(),
-    ]),
-  ),
 });
 
-const listsSchema = z.object({ journalDays: z.array(z.string()), trades: z.array(z.custom<Trade>()) });
-
 export function createSummaryStore(space: UserSpace, crashes: CrashReporter): SummaryStore {
-  const stored = new Map<string, string | null | undefined>();
-  let lists: { sources: unknown[]; text: string; count: number } | null = null;
+  const stored = new Map<string, string | null>();
+  const lists = new Map<string, { entries: JournalEntry[]; kept: number }>();
 
   async function put(name: string, text: string | null): Promise<void> {
     if (stored.get(name) === text) return;
+    if (name !== FIGURES) await put(FIGURES, null);
     stored.delete(name);
     await (text === null ? space.remove([name]) : space.write(name, text));
     stored.set(name, text);
   }
 
-  async function write(snapshot: JournalSnapshot, today: Day): Promise<void> {
+  const write: SummaryStore['write'] = async (snapshot, open, today) => {
     const { settings, credits, xp, pendingCount, journalDays } = snapshot;
-    const { needed, olderOpen } = dashboardEntries(snapshot.entries, today);
-    const entries = [...needed, ...olderOpen];
+    const needed = weekAndRecentlyClosed(snapshot.entries, today);
+    const byList = LISTS.map((name) => ({ name, entries: [] as JournalEntry[] }));
+    for (const entry of new Set([...needed, ...open.slice(0, MAX_OPEN)])) {
+      byList[parseInt(entry.trade.id.charAt(0), 16)]?.entries.push(entry);
+    }
 
-    const sources = [journalDays, ...entries.map(({ trade }) => trade)];
-    if (!lists || !shallow(lists.sources, sources))
-      lists = { sources, ...listsThatFit(journalDays, entries) };
-    // Part of a week would show wrong totals, which is worse than a slower start.
-    if (lists.count < needed.length) return put(FIGURES, null);
+    for (const { name, entries } of byList) {
+      let list = lists.get(name);
+      if (!list || !shallow(list.entries, entries)) {
+        const lines = linesThatFit(entries);
+        list = { entries, kept: lines.length };
+        lists.delete(name);
+        await put(name, lines.length > 0 ? `[${lines.join()}]` : null);
+        lists.set(name, list);
+      }
+      // Part of a week would show wrong totals, which is worse than a slower start.
+      const firstLeftOut = entries[list.kept];
+      if (firstLeftOut && needed.has(firstLeftOut)) return put(FIGURES, null);
+    }
+    await put(DAYS, JSON.stringify(journalDays));
+    await put(FIGURES, JSON.stringify({ settings, credits, xp, pendingCount }));
+  };
 
-    const marks = entries
-      .slice(0, lists.count)
-      .map(({ trade, score, syncState, rejection }) => [trade.id, score, syncState, rejection]);
-    await put(LISTS, lists.text);
-    await put(FIGURES, JSON.stringify({ settings, credits, xp, pendingCount, marks }));
+  async function read(zone: Zone): Promise<JournalSnapshot | null> {
+    const names = [FIGURES, DAYS, ...LISTS];
+    const texts = await space.readMany(names);
+    names.forEach((name, index) => stored.set(name, texts[index] ?? null));
+    if (stored.get(FIGURES) === null) return null;
+
+    const [figures, days, ...entries] = texts.map((text): unknown => JSON.parse(text ?? '[]'));
+    return {
+      ...emptySnapshot(zone),
+      ...figuresSchema.parse(figures),
+      journalDays: z.array(z.string()).parse(days),
+      entries: inZone(entries.flat() as StoredEntry[], zone),
+    };
   }
 
   return {
-    async read(zone) {
-      try {
-        const [figuresText, listsText] = await space.readMany([FIGURES, LISTS]);
-        stored.set(FIGURES, figuresText).set(LISTS, listsText);
-        return figuresText && listsText ? toSnapshot(figuresText, listsText, zone) : null;
-      } catch {
+    read: (zone) =>
+      read(zone).catch(() => {
         crashes.report(new StorageError('damaged'), 'storage');
         return null;
-      }
-    },
-    write: (snapshot, today) => write(snapshot, today).catch(() => put(FIGURES, null).catch(() => undefined)),
+      }),
+    write: (...given) => write(...given).catch(() => put(FIGURES, null).catch(() => undefined)),
   };
 }
 
-/** The same entries, on the days that they fall on in another zone. */
-export function inZone(entries: readonly JournalEntry[], zone: Zone): JournalEntry[] {
+/** Works out the entries' results and the days that they fall on in a zone, and orders them. */
+export function inZone(entries: readonly StoredEntry[], zone: Zone): JournalEntry[] {
   return entries.map((entry) => ({ ...entry, ...toEntry(entry.trade, zone, entry.score) })).sort(newestFirst);
 }
 
-function dashboardEntries(entries: readonly JournalEntry[], today: Day) {
+function weekAndRecentlyClosed(entries: readonly JournalEntry[], today: Day): Set<JournalEntry> {
   const monday = periodAround('week', today).from;
-  const needed: JournalEntry[] = [];
-  const olderOpen: JournalEntry[] = [];
-  let closedSeen = 0;
-  entries.forEach((entry) => {
-    const isOpen = entry.result.closed === null;
-    if ((!isOpen && closedSeen++ < RECENT_CLOSED) || entry.day >= monday) needed.push(entry);
-    else if (isOpen) olderOpen.push(entry);
-  });
-  return { needed, olderOpen };
-}
-
-function listsThatFit(journalDays: readonly Day[], entries: readonly JournalEntry[]) {
-  const days = JSON.stringify(journalDays);
-  const trades: string[] = [];
-  let size = days.length;
-  for (const { trade } of entries) {
-    const text = JSON.stringify(trade);
-    size += text.length;
-    if (size > MAX_LISTS_SIZE) break;
-    trades.push(text);
+  const found = new Set<JournalEntry>();
+  let closed = 0;
+  for (const entry of entries) {
+    if (entry.day < monday && closed >= RECENT_CLOSED) break;
+    if (entry.result.closed) closed++;
+    if (entry.result.closed || entry.day >= monday) found.add(entry);
   }
-  return { text: `{"journalDays":${days},"trades":[${trades.join()}]}`, count: trades.length };
+  return found;
 }
 
-function toSnapshot(figuresText: string, listsText: string, zone: Zone): JournalSnapshot | null {
-  const { marks, ...figures } = figuresSchema.parse(JSON.parse(figuresText));
-  const { journalDays, trades } = listsSchema.parse(JSON.parse(listsText));
-  const entries = marks.flatMap(([id, score, syncState, rejection], index) => {
-    const trade = trades[index];
-    return trade?.id === id ? { ...toEntry(trade, zone, score), syncState, rejection } : [];
-  });
-  // The two values differ when the app was killed between them.
-  if (entries.length !== marks.length || entries.length !== trades.length) return null;
-  return { ...emptySnapshot(zone), ...figures, journalDays, entries: entries.sort(newestFirst) };
+function linesThatFit(entries: readonly JournalEntry[]): string[] {
+  const lines: string[] = [];
+  let size = 0;
+  for (const { result, day, ...entry } of entries) {
+    const line = JSON.stringify(entry);
+    size += line.length;
+    if (size > MAX_LIST_SIZE) break;
+    lines.push(line);
+  }
+  return lines;
 }

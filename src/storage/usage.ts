@@ -1,4 +1,4 @@
-import type { Edit } from './rows';
+import type { Edit, Table } from './rows';
 import type { Segment } from './segments';
 
 /** Knows which parts of which segments still matter, and so what to copy forward and what to remove. */
@@ -30,16 +30,16 @@ const MAX_SMALL_SEGMENTS = 16;
 
 export function createUsage(): Usage {
   const accounts = new Map<number, Account>();
-  const slots = new Map<string, Slot>();
+  const slotsByTable: Partial<Record<Table, Map<string, Slot>>> = {};
 
   return {
     add({ number, edits, sizes }) {
       const home: Account = { size: 0, liveSize: 0, slots: [] };
       accounts.set(number, home);
       edits.forEach((edit, index) => {
-        const name = nameOf(edit);
-        const slot = slots.get(name) ?? { edit, size: 0, home, copies: 0 };
-        if (slot.copies === 0) slots.set(name, slot);
+        const slots = (slotsByTable[edit[0]] ??= new Map<string, Slot>());
+        const slot = slots.get(edit[1]) ?? { edit, size: 0, home, copies: 0 };
+        if (slot.copies === 0) slots.set(edit[1], slot);
         slot.home.liveSize -= liveSizeOf(slot);
         if (slot.copies === 0 || slot.home !== home) {
           slot.copies++;
@@ -63,7 +63,7 @@ export function createUsage(): Usage {
       for (const number of numbers) {
         for (const slot of accounts.get(number)?.slots ?? []) {
           slot.home.liveSize -= liveSizeOf(slot);
-          if (--slot.copies === 0) slots.delete(nameOf(slot.edit));
+          if (--slot.copies === 0) slotsByTable[slot.edit[0]]?.delete(slot.edit[1]);
           else slot.home.liveSize += liveSizeOf(slot);
         }
         accounts.delete(number);
@@ -96,8 +96,4 @@ function wastefulAmong(accounts: readonly Account[]): Account[] {
 /** A removal matters only while another segment still holds the row that it hides. */
 function liveSizeOf({ edit, size, copies }: Slot): number {
   return edit[2] !== null || copies > 1 ? size : 0;
-}
-
-function nameOf(edit: Edit): string {
-  return `${edit[0]}/${edit[1]}`;
 }

@@ -18,6 +18,7 @@ import type { JournalEntry, JournalSnapshot, OpenConflict } from './types';
 /** Turns stored rows into what screens draw. */
 export interface View {
   entry(tradeId: string): JournalEntry | undefined;
+  openEntries(): readonly JournalEntry[];
   xpEvents(): readonly XpEvent[];
   /** Works out the edit's trade, if it has one. Throws if the edit can't be shown. */
   prepare(edit: Edit): void;
@@ -32,7 +33,7 @@ export function createView(contents: Contents, firstZone: Zone): View {
 
   return {
     entry: (tradeId) => list.get(tradeId),
-
+    openEntries: () => list.open(),
     xpEvents: () => (xpEvents ??= [...contents.tables.xpEvents.values()].sort(newestCreatedFirst)),
 
     prepare(edit) {

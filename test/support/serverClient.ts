@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { LIMITS } from '@domain/limits';
 import type {
   AnalyzeReply,
   ErrorBody,
@@ -58,14 +59,24 @@ export function clientFor(url: string, { token, userId }: Session) {
     return reply.body;
   }
 
+  const push = async (...items: ReceivedItem[]) =>
+    (await bodyOf<{ results: PushResult[] }>('POST /sync/push', { items })).results;
   const keyed = (key?: string) => (key ? { 'Idempotency-Key': key } : undefined);
 
   return {
     token,
     userId,
     send,
-    push: async (...items: ReceivedItem[]) =>
-      (await bodyOf<{ results: PushResult[] }>('POST /sync/push', { items })).results,
+    push,
+    async saveAll(trades: readonly Trade[]) {
+      for (let from = 0; from < trades.length; from += LIMITS.itemsPerPush) {
+        const results = await push(
+          ...trades.slice(from, from + LIMITS.itemsPerPush).map((each) => save(each)),
+        );
+        const refused = results.find(({ status }) => status !== 'applied');
+        if (refused) throw new Error(`A save came back as ${JSON.stringify(refused)}`);
+      }
+    },
     pull: (since?: string) => bodyOf<PullPage>(`GET /sync/pull${since ? `?since=${since}` : ''}`),
     balance: async () => (await bodyOf<{ balance: number }>('GET /credits')).balance,
     analyze: (id: string, key?: string) =>
@@ -121,4 +132,21 @@ export async function until(condition: () => unknown): Promise<void> {
     if (Date.now() > deadline) throw new Error(`Never came true: ${condition}`);
     await sleep(10);
   }
+}
+
+/** A new user with a row in every table. */
+export async function userWithEverything(server: Parameters<typeof newUser>[0]) {
+  const { user, closed, revision } = await userWithTrade(server, closedTrade({ notes: 'Private thesis' }));
+  const { updatedAt } = closed;
+  const loser = save({ ...closed, notes: 'Private second thoughts', updatedAt: '2026-03-03T00:00:00.000Z' });
+  await user.push(
+    loser,
+    item('journalDay', 'upsert', '2026-03-02'),
+    item('xpEvent', 'upsert', closed.id, { reason: 'log_trade', cause: closed.id, createdAt: updatedAt }),
+    item('profile', 'upsert', user.userId, { contactEmail: newAddress(), updatedAt }),
+  );
+  await user.analyze(closed.id, 'first tap');
+  await user.summarize('week/2026-03-02', 'UTC', 'first tap');
+  await user.send('POST /auth/code', { body: { email: user.email } });
+  return { user, closed, revision, conflictId: loser.id };
 }

@@ -9,6 +9,7 @@ import { createTestDatabase } from './serverDatabase';
 import { startChatEndpoint, startSmtp } from './serverSockets';
 
 export type Deployment = Awaited<ReturnType<typeof startDeployment>>;
+export type ServerProcess = Awaited<ReturnType<Deployment['startProcess']>>;
 
 /** Runs the `server` script as npm does, with only these settings. */
 export function spawnServer(settings: Record<string, string>) {
