@@ -23,7 +23,7 @@ export interface TradeWrite {
   base: string | null | undefined;
 }
 
-export type Intent =
+type Intent =
   | TradeWrite
   | { kind: 'settle'; conflictId: string }
   | { kind: 'settings'; values: Partial<Settings>; updatedAt: Instant }
@@ -34,6 +34,12 @@ export type Intent =
 export interface CheckedItem extends ReceivedItem {
   intent: Intent;
 }
+
+/**
+ * A delete may hold future executions. Otherwise deleting a rejected trade would store no tombstone,
+ * and a delayed copy of its upsert could recreate it.
+ */
+const TOMBSTONE_MAX_EXECUTED_AT = new Date('9999-12-31T00:00:00Z');
 
 const versionSchema = z.object({ updatedAt: instantSchema.nullish(), baseRevision: idSchema.nullish() });
 
@@ -85,7 +91,8 @@ function intentOf(item: ReceivedItem, now: Instant): Intent {
 
 function readTradeWrite({ id, entityId, op, payload }: ReceivedItem, now: Instant): Intent {
   const deleted = op === 'delete';
-  const checked = checkSize(payload) ?? checkTrade(payload, new Date(Date.parse(now) + LIMITS.clockSkewMs));
+  const maxExecutedAt = deleted ? TOMBSTONE_MAX_EXECUTED_AT : new Date(Date.parse(now) + LIMITS.clockSkewMs);
+  const checked = checkSize(payload) ?? checkTrade(payload, maxExecutedAt);
   if (!checked.trade && !deleted) return invalid(checked.message);
 
   const { trade } = checked;

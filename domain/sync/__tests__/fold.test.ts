@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { createMemoryAccount } from '../../../dev/api/memoryAccount';
 import { closedTrade, item, remove, save } from '../../../test/support/serverClient';
+import { leg, open, trade } from '../../../test/support/trades';
 import type { Trade } from '../../trades/schema';
 import type { ReceivedItem } from '../contract';
 
@@ -115,6 +116,13 @@ describe('a delete', () => {
       expect(state()).toEqual({ current: ['deleted original'], kept: [] });
     },
   );
+
+  it('of an unknown trade with a future execution stores a tombstone', () => {
+    const { push, state } = setUp();
+    const futureLeg = leg('buy stock', open(1, 1, { executedAt: '2026-05-01T12:00:00Z' }));
+    expect(push(remove(trade([futureLeg], { notes: 'future' }), null))).toEqual(['applied']);
+    expect(state()).toEqual({ current: ['original', 'deleted future'], kept: [] });
+  });
 
   it('that names no base still loses to a newer edit', () => {
     const { original, push, state } = setUp();
