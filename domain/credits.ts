@@ -4,7 +4,7 @@ export const CREDIT_COSTS = { analysis: 1, review_summary: 2 } as const;
 
 /** Given at sign-up, and again each Monday at 00:00 UTC. */
 export const WEEKLY_GRANT = 10;
-export const MAX_BALANCE = 30;
+const MAX_BALANCE = 30;
 
 export type CreditUse = keyof typeof CREDIT_COSTS;
 

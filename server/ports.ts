@@ -10,7 +10,7 @@ export interface AiRequest extends Prompt {
   format: { name: string; schema: Record<string, unknown> };
 }
 
-export interface AiReply {
+interface AiReply {
   /** Empty when the model refused or was cut short. */
   text: string;
   model: string;

@@ -12,7 +12,7 @@ export const aiSettingSchema = z.object({
   ticker: z.string().optional(),
 });
 
-export type AiSetting = z.output<typeof aiSettingSchema>;
+type AiSetting = z.output<typeof aiSettingSchema>;
 
 export interface StandInAi extends AiModel {
   set(setting: AiSetting): void;

@@ -13,8 +13,8 @@ import { CONFLICT_JSON } from './conflicts';
 type Rows = Omit<PullPage, 'profile' | 'hasMore'>;
 
 /** A page stays within both, unless its first stamp alone is larger. */
-export const PAGE_ROWS = 1000;
-export const PAGE_BYTES = 1_000_000;
+const PAGE_ROWS = 1000;
+const PAGE_BYTES = 1_000_000;
 
 const BYTES_BY_TABLE = {
   trades: 'bytes',

@@ -9,8 +9,6 @@ import { openSession, type OpenSession } from './session';
 import { clearCredentials, finishRemoval, readCredentials, removeUser, writeCredentials } from './storedUser';
 import type { Account, AccountOptions, AccountState, SignOutNotice } from './types';
 
-export type { Account, AccountOptions, AccountState, Session } from './types';
-
 export function createAccount(options: AccountOptions): Account {
   const api = createApi(options.apiUrl, options.adapter);
   const state = createStore<AccountState>(() => ({ phase: 'starting' }));

@@ -2,7 +2,6 @@ import { analyzeTrade, summarizePeriod } from '@/services/ai';
 import type { Api } from '@/services/api';
 import { ApiError, hasCode } from '@/services/apiError';
 import type { Credentials } from '@/services/auth';
-import { fetchBalance } from '@/services/credits';
 import { openLocalCopy } from '@/storage/localCopy';
 import { systemClock } from '@/sync/clock';
 import { startSync } from '@/sync/engine';
@@ -66,7 +65,6 @@ export async function openSession(
           return analyzeTrade(api, tradeId, options);
         }),
       summarize: (period, start, options) => betweenSyncs(() => summarizePeriod(api, period, start, options)),
-      fetchBalance: () => fetchBalance(api),
     },
     sealIfSynced: () => load().then(copy.sealIfSynced),
     async close() {

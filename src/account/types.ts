@@ -27,7 +27,6 @@ export interface Session {
   /** Like `summarize`, it sends pending changes first and pulls afterwards, whatever the outcome. */
   analyze(tradeId: string, options: AiOptions): Promise<AnalyzeReply>;
   summarize(period: Review['period'], start: Day, options: AiOptions): Promise<SummaryReply>;
-  fetchBalance(): Promise<number>;
 }
 
 export type SignOutNotice = 'sessionEnded' | 'accountDeleted' | null;

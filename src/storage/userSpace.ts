@@ -10,7 +10,7 @@ export interface UserSpace {
   remove(names: readonly string[]): Promise<void>;
 }
 
-export const DEVICE_FORMAT = 1;
+const DEVICE_FORMAT = 1;
 
 export function userSpace(storage: KeyValueStore, userId: string): UserSpace {
   const prefix = `tickquill:${userId}:`;

@@ -51,7 +51,7 @@ export function createView(contents: Contents, firstZone: Zone): View {
         for (const { trade } of before.entries) tradeIds.add(trade.id);
       }
 
-      const conflicts = unlessSame(before.conflicts, openConflicts(contents), isSameConflicts);
+      const conflicts = unlessSame(before.conflicts, getOpenConflicts(contents), isSameConflicts);
       if (conflicts !== before.conflicts) {
         for (const conflict of [...before.conflicts, ...conflicts]) tradeIds.add(tradeIdOf(conflict));
       }
@@ -94,8 +94,8 @@ export function emptySnapshot(zone: Zone): JournalSnapshot {
   };
 }
 
-/** Newest first, leaving out those that the user has settled and the server has yet to hear of. */
-export function openConflicts(contents: Contents): OpenConflict[] {
+/** Newest first. Excludes conflicts whose resolution is pending in the outbox. */
+function getOpenConflicts(contents: Contents): OpenConflict[] {
   return [...contents.tables.conflicts]
     .map(([id, loser]) => ({ id, ...loser }))
     .sort(newestCreatedFirst)

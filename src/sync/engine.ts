@@ -26,7 +26,7 @@ export interface RunningSync extends SyncEngine {
   attempt(): Promise<Error | null>;
 }
 
-export const SYNC_INTERVAL_MS = 15_000;
+const SYNC_INTERVAL_MS = 15_000;
 
 /** Syncs after each save, on foreground, on reconnection and at intervals, one round at a time. */
 export function startSync(options: SyncOptions): RunningSync {

@@ -3,7 +3,7 @@ import type { AxiosResponse } from 'axios';
 import { deliver, unreachable, type Request } from '../support/device';
 
 /** A request that waits for the schedule to decide its fate. */
-export interface Flight {
+interface Flight {
   sender: number;
   request: Request;
   /** Set once the server has answered; the sender has yet to hear. */

@@ -9,7 +9,7 @@ import { createNetwork } from './network';
 import * as user from './userSteps';
 import { comeToRest, type Trader, type World } from './world';
 
-export interface Outcome {
+interface Outcome {
   breaches: Breach[];
   /** How often each thing happened, to show that the schedule tried what it claims to. */
   counts: Record<string, number>;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import axios, { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
-import { createAccount, type Account, type Session } from '@/account/account';
+import { createAccount } from '@/account/account';
+import type { Account, Session } from '@/account/types';
 import type { NewId } from '@domain/ids';
 import { createManualClock, type ManualClock } from './deviceClock';
 import { createDisk, type AppRun, type Disk } from './deviceDisk';

@@ -17,9 +17,10 @@ describe('the server in memory', () => {
       item('journalDay', 'upsert', '2026-04-08'),
       item('profile', 'upsert', '', { theme: 'adventurer', updatedAt: suite.now() }),
     ];
-    // Each makes up its own ids for users and analyses.
-    const withoutIds = (body: unknown) =>
-      JSON.parse(JSON.stringify(body), (key, value) => (key === 'id' || key === 'cause' ? undefined : value));
+    // Each server generates its own ids and row timestamps.
+    const generatedFields = ['id', 'cause', 'createdAt', 'cursor'];
+    const omitGeneratedFields = (body: unknown) =>
+      JSON.parse(JSON.stringify(body), (key, value) => (generatedFields.includes(key) ? undefined : value));
 
     for (const [method, path, body] of [
       ['POST', '/sync/push', { items }],
@@ -30,7 +31,7 @@ describe('the server in memory', () => {
       ['GET', '/credits'],
     ] as const) {
       const real = await user.send(`${method} ${path}`, { body });
-      const { cursor, error, ...expected } = withoutIds(real.body);
+      const { error, ...expected } = omitGeneratedFields(real.body);
       const reply = await memory.handle(method, path, { body, token });
       expect(reply).toMatchObject({
         status: real.status,

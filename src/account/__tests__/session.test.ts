@@ -22,13 +22,17 @@ async function withUnsentTrade(clockOffsetMs = 0) {
 afterEach(() => server().ai.reset());
 
 describe('an analysis', () => {
-  test('sends the trade first, and leaves the result, its XP and the balance in the journal', async () => {
+  test('pushes the trade first, and stores the result, its XP and the balance in the journal', async () => {
     const phone = await withUnsentTrade();
 
     const { score } = await phone.session.analyze(saved.id, asked());
 
     expect(phone.journal.snapshot()).toMatchObject({ entries: [{ score }], xp: 35, credits: { balance: 9 } });
-    expect(await phone.session.fetchBalance()).toBe(9);
+  });
+
+  test('is readable offline after a restart', async () => {
+    const phone = await withUnsentTrade();
+    const { score } = await phone.session.analyze(saved.id, asked());
 
     phone.setOnline(false);
     await phone.restart();
@@ -57,14 +61,15 @@ describe('an analysis', () => {
     expect(urls()).toEqual(['/sync/push']);
   });
 
-  test("isn't bought for an old version when the server refused the edit", async () => {
+  test('is not requested for a stale version when the server rejected the edit', async () => {
     const phone = await withUnsentTrade(HOUR_MS);
     const { legs } = closedTrade({}, phone.clock.now().toISOString());
     await phone.journal.commit({ save: [{ ...shown(phone, saved), legs }] });
 
     await expect(phone.session.analyze(saved.id, asked())).rejects.toMatchObject({ code: 'invalid_request' });
 
-    expect(await phone.session.fetchBalance()).toBe(10);
+    expect(server().ai.requests).toEqual([]);
+    expect(phone.journal.snapshot().credits?.balance).toBe(10);
   });
 
   test('whose reply was lost still arrives, and asking again with its key costs nothing', async () => {
@@ -121,5 +126,15 @@ describe("a review's summary", () => {
       reviews: [{ period: 'month', periodStart: '2026-03-01', status: 'done', aiSummary: summary }],
       credits: { balance: 6 },
     });
+  });
+
+  test('is readable offline after a restart', async () => {
+    const phone = await withUnsentTrade();
+    const { summary } = await phone.session.summarize('month', '2026-03-01', asked());
+
+    phone.setOnline(false);
+    await phone.restart();
+    await phone.journal.load();
+    expect(phone.journal.snapshot().reviews).toMatchObject([{ aiSummary: summary }]);
   });
 });
