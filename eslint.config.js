@@ -15,11 +15,15 @@ const data = {
   allowTypeImports: true,
   message: 'Screens reach data through hooks.',
 };
+const dateFnsIndex = {
+  regex: '^date-fns$',
+  message: 'Import by subpath, such as date-fns/format: Metro bundles every module that the index exports.',
+};
 
-const forbid = (files, ...patterns) => ({
+const restrictImports = (files, ...patterns) => ({
   files,
   ignores: ['**/__tests__/**'],
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [...patterns, dateFnsIndex] }] },
 });
 
 module.exports = defineConfig([
@@ -37,8 +41,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  forbid(['domain/**'], standIns, app, server),
-  forbid(['server/**'], standIns, app),
-  forbid(['index.ts', 'src/**'], standIns, server),
-  forbid(['app/**', 'src/components/**'], standIns, server, data),
+  restrictImports(['domain/**'], standIns, app, server),
+  restrictImports(['server/**'], standIns, app),
+  restrictImports(['index.ts', 'src/**'], standIns, server),
+  restrictImports(['app/**', 'src/components/**'], standIns, server, data),
 ]);

@@ -1,4 +1,6 @@
-import { format, isThisYear, setISODay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { setISODay } from 'date-fns/setISODay';
 import { dayToDate } from '@domain/time/days';
 import type { DayRange, Period } from '@domain/time/periods';
 import type { Day, Instant } from '@domain/time/zone';

@@ -8,7 +8,7 @@ interface ToggleProps<T extends string> {
   options: readonly T[];
   value: T;
   nameOf(option: T): string;
-  onChange(option: T): void;
+  onChange(option: NoInfer<T>): void;
 }
 
 /** A pill that holds a few choices, of which one is on. */

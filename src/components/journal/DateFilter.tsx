@@ -21,9 +21,10 @@ export function DateFilter() {
     ['year', periodAround('year', today)],
   ] as const;
 
-  /** Moving one end past the other takes the other along. */
-  function move(end: (typeof ENDS)[number], day: Day) {
-    const { from, to } = { ...filter, [end]: day };
+  /** If `day` would invert the range, both bounds are set to it. */
+  function setBound(bound: (typeof ENDS)[number], day: Day) {
+    const from = bound === 'from' ? day : filter.from;
+    const to = bound === 'to' ? day : filter.to;
     changeFilter(from && to && from > to ? { from: day, to: day } : { from, to });
   }
 
@@ -53,7 +54,7 @@ export function DateFilter() {
             value={filter[end] && formatDay(filter[end])}
             placeholder={t('journal.anyDate')}
             shortcuts={[{ label: t('journal.anyDate'), onPress: () => changeFilter({ [end]: null }) }]}
-            onChange={(date) => move(end, dateToDay(date))}
+            onChange={(date) => setBound(end, dateToDay(date))}
             width={120}
           />
         ))}

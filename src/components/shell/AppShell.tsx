@@ -35,7 +35,8 @@ export function AppShell({ children }: { children: ReactNode }) {
       <KeyboardProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <BottomSheetModalProvider>
-          <Column fills aria-hidden={isCovered}>
+          {/* Not collapsable: Fabric would otherwise reparent the screen stack whenever aria-hidden changes. */}
+          <Column fills collapsable={false} aria-hidden={isCovered}>
             <ThemeProvider value={navigationTheme(colors)}>
               {phase === 'failed' ? (
                 <Screen>

@@ -1,0 +1,1 @@
+export const TEST_LOGINS = { demo: 'demo@example.com', empty: 'empty@example.com' };

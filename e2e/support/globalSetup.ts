@@ -1,0 +1,1 @@
+export { exportWebBundle as default } from './webBundle';
