@@ -109,6 +109,19 @@ describe('two production processes on one database', () => {
     expect(here?.body).toMatchObject({ ...there?.body, balance: 9 });
   });
 
+  it('share the default limit of 60 AI attempts per user per hour', async () => {
+    const { user, closed } = await userWithTrade(first);
+    const secondClient = clientFor(second.url, user);
+    deployment.chat.ai.set({ mode: 'malformed' });
+    for (let round = 0; round < 30; round += 1) {
+      await user.analyze(closed.id);
+      await secondClient.analyze(closed.id);
+    }
+
+    expect((await user.analyze(closed.id)).body.error?.code).toBe('rate_limited');
+    expect(deployment.chat.ai.requests).toHaveLength(60);
+  });
+
   it('answer a pull alike, whatever time zone each runs in', async () => {
     const { user } = await userWithEverything(second);
     const page = await user.pull();
@@ -142,6 +155,18 @@ describe('two production processes on one database', () => {
 });
 
 describe('a production process in the middle of an analysis', () => {
+  it('sets the deadline to the 60 s model timeout plus 5 s to store the result', async () => {
+    const { user, closed } = await userWithTrade(first);
+    await user.analyze(closed.id);
+
+    const { rows } = await later.pool.query(
+      `SELECT extract(epoch FROM job.due_at - debit.created_at)::int AS seconds
+       FROM ai_jobs job JOIN credit_ledger debit ON debit.ref_id = job.id WHERE job.user_id = $1`,
+      [user.userId],
+    );
+    expect(rows).toEqual([{ seconds: 65 }]);
+  });
+
   it('finishes it on SIGTERM, and exits cleanly', async () => {
     const { server, release, analysis } = await midAnalysis();
     const exitCode = server.signal('SIGTERM');

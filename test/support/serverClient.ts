@@ -125,6 +125,22 @@ export function closedTrade(more: Partial<Trade> = {}): Trade {
   return trade([leg('buy stock', open(100, 50), close(100, 55, { fees: '2' }))], more);
 }
 
+/** A valid trade with every count, length and number at its limit. */
+export function createMaximalTrade(): Trade {
+  const quantity = '9'.repeat(LIMITS.integerDigits);
+  const price = `${quantity}.${'9'.repeat(LIMITS.decimals)}`;
+  // A control character takes six bytes in JSON.
+  const sourceKey = '\u0001'.repeat(LIMITS.sourceKeyLength);
+  const createExecution = () => open(quantity, price, { fees: price, sourceKey });
+  const legs = Array.from({ length: LIMITS.legs }, () =>
+    leg(`buy call ${price}`, ...Array.from({ length: LIMITS.executions / LIMITS.legs }, createExecution)),
+  );
+  return trade(legs, {
+    notes: '語'.repeat(LIMITS.notesLength),
+    tags: Array(LIMITS.tags).fill('t'.repeat(LIMITS.tagLength)),
+  });
+}
+
 /** Waits for something that another request or process is about to bring about. */
 export async function until(condition: () => unknown): Promise<void> {
   const deadline = Date.now() + 30_000;

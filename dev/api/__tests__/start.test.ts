@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
-import { call, closedTrade, userWithTrade } from '../../../test/support/serverClient';
+import { call, closedTrade, until, userWithTrade } from '../../../test/support/serverClient';
 import { createTestDatabase, type TestDatabase } from '../../../test/support/serverDatabase';
 import { startChatEndpoint, startDatabaseRelay } from '../../../test/support/serverSockets';
 import { startDevApi, type DevApi } from '../start';
@@ -58,6 +58,18 @@ describe('the dev API', () => {
     expect((await broken.user.analyze(broken.closed.id)).status).toBe(502);
     expect((await broken.user.summarize('week/2026-03-02')).status).toBe(502);
     expect((await sound.user.analyze(sound.closed.id)).body.model).toContain('stand-in');
+  });
+
+  it('delays the AI on request, which leaves the analysis pending', async () => {
+    const delayedApi = await start(database.url);
+    await call(delayedApi.url, 'POST /dev/ai', { body: { mode: 'delay' } });
+    const { user, closed } = await userWithTrade(delayedApi);
+    const response = user.analyze(closed.id);
+    await until(async () => (await user.balance()) === 9);
+
+    const { analyses } = await user.pull();
+    await Promise.allSettled([response, delayedApi.close()]);
+    expect(analyses).toMatchObject([{ status: 'pending' }]);
   });
 
   it('uses the model at AI_BASE_URL when that is set', async () => {

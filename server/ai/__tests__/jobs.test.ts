@@ -30,6 +30,17 @@ describe('an analysis', () => {
     });
   });
 
+  it('stays readable after the trade is analyzed again', async () => {
+    const { user, closed, revision } = await userWithTrade(suite.server);
+    const { balance, ...earlierAnalysis } = (await user.analyze(closed.id)).body;
+    await user.push(save({ ...closed, plannedStop: '48' }, revision));
+    await user.analyze(closed.id);
+
+    const { analyses } = await user.pull();
+    expect(analyses).toHaveLength(2);
+    expect(analyses).toContainEqual(expect.objectContaining(earlierAnalysis));
+  });
+
   it('is marked failed and refunded when the answer is malformed, and the earlier one stays', async () => {
     const { user, closed } = await userWithTrade(suite.server);
     await user.analyze(closed.id);

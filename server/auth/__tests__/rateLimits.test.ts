@@ -46,6 +46,15 @@ describe('sign-in limits', () => {
     expect((await askForCode(first, email)).status).toBe(204);
   });
 
+  it('hold for a client across servers', async () => {
+    const policy = { signInsPerClientPerHour: 1 };
+    const first = await start({ policy });
+    const second = await start({ policy, databaseUrl: first.databaseUrl });
+
+    expect((await askForCode(first, newAddress())).status).toBe(204);
+    expect((await askForCode(second, newAddress())).status).toBe(429);
+  });
+
   it("count a client's guesses as well as its requests for codes", async () => {
     const server = await start({ policy: { signInsPerClientPerHour: 2 } });
     const guess = () =>

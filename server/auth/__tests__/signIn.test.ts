@@ -84,6 +84,14 @@ describe('a sign-in code', () => {
     },
   );
 
+  it('is not sent for a request body over 10,000 bytes', async () => {
+    const body = { email: newAddress(), padding: 'x'.repeat(10_000) };
+    expect(await call(suite.server.url, 'POST /auth/code', { body })).toMatchObject({
+      status: 413,
+      body: { error: { code: 'too_large', message: 'This request holds at most 10000 bytes' } },
+    });
+  });
+
   it('is stored only as a hash, like the address, the client and the token', async () => {
     const { email, token } = await newUser(suite.server);
     const code = await codeFor(email);

@@ -4,6 +4,7 @@ import { namedZone } from '@domain/time/zone';
 import { newestFirst, toEntry } from '@domain/trades/entry';
 import type { Execution } from '@domain/trades/schema';
 import { generateJournal } from '../../../bench/generate';
+import { startTestServer } from '../../../test/support/server';
 import { newUser, userWithTrade } from '../../../test/support/serverClient';
 import { ledgerOf, serverForSuite } from '../../../test/support/serverSuite';
 import { close, leg, open, trade } from '../../../test/support/trades';
@@ -51,6 +52,32 @@ describe('a review summary', () => {
       review_summary: -4,
       refund: 2,
     });
+  });
+
+  it('is refunded when the model exceeds the timeout', async () => {
+    const server = await startTestServer({
+      databaseUrl: suite.server.databaseUrl,
+      policy: { aiTimeoutMs: 50 },
+    });
+    server.ai.set({ mode: 'delay' });
+    const { user } = await userWithTrade(server);
+    const response = await user.summarize('week/2026-03-02').finally(server.close);
+
+    expect(response).toMatchObject({ status: 504, body: { error: { code: 'ai_timeout' } } });
+    expect(await ledgerOf(suite.server.pool, user.userId)).toEqual({
+      weekly_grant: 10,
+      review_summary: -2,
+      refund: 2,
+    });
+  });
+
+  it('is refused for an empty period, with no debit and no model call', async () => {
+    const user = await newUser(suite.server);
+    const response = await user.summarize('month/2026-03-01');
+
+    expect(response).toMatchObject({ status: 409, body: { error: { code: 'empty_period' } } });
+    expect(await ledgerOf(suite.server.pool, user.userId)).toEqual({ weekly_grant: 10 });
+    expect(suite.server.ai.requests).toEqual([]);
   });
 
   it('is refused with one credit left', async () => {

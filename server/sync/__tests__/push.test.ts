@@ -3,7 +3,14 @@ import { Client } from 'pg';
 import { LIMITS } from '@domain/limits';
 import { DAY_MS } from '@domain/time/zone';
 import { derivedFields } from '@domain/trades/result';
-import { closedTrade, item, newUser, remove, save } from '../../../test/support/serverClient';
+import {
+  closedTrade,
+  createMaximalTrade,
+  item,
+  newUser,
+  remove,
+  save,
+} from '../../../test/support/serverClient';
 import { serverForSuite } from '../../../test/support/serverSuite';
 import { close, leg, open, trade } from '../../../test/support/trades';
 
@@ -97,16 +104,7 @@ describe('a pushed trade', () => {
 
   it('is accepted at every limit of the form at once', async () => {
     const user = await newUser(suite.server);
-    const most = '9'.repeat(LIMITS.integerDigits);
-    const price = `${most}.${'9'.repeat(LIMITS.decimals)}`;
-    const fill = () => open(most, price, { fees: price, sourceKey: '\u0001'.repeat(LIMITS.sourceKeyLength) });
-    const legs = Array.from({ length: LIMITS.legs }, () =>
-      leg(`buy call ${price}`, ...Array.from({ length: LIMITS.executions / LIMITS.legs }, fill)),
-    );
-    const sent = trade(legs, {
-      notes: '語'.repeat(LIMITS.notesLength),
-      tags: Array(LIMITS.tags).fill('t'.repeat(LIMITS.tagLength)),
-    });
+    const sent = createMaximalTrade();
     expect(await user.push(save(sent))).toMatchObject([{ status: 'applied' }]);
     expect((await user.pull()).trades).toMatchObject([sent]);
   });

@@ -1,10 +1,11 @@
 import { StorageError } from '@/storage/storageError';
+import { DAY_MS } from '@domain/time/zone';
 import { createDevice, deliver, unreachable, type Device } from '../../../test/support/device';
 import { closedTrade } from '../../../test/support/deviceCopy';
 import { notesOn, serverForDevices } from '../../../test/support/deviceServer';
 import { clientFor, newAddress, until } from '../../../test/support/serverClient';
 
-const { device, server } = serverForDevices();
+const { device, server, time } = serverForDevices();
 
 const clientOf = ({ disk }: Device) => clientFor(server().url, JSON.parse(disk.secret ?? ''));
 
@@ -181,6 +182,19 @@ describe('a revoked session', () => {
 
     await phone.signIn(phone.email);
     await phone.sync();
+    expect(notesOn(await device(phone.email))).toEqual(['Unsent']);
+  });
+});
+
+describe('an expired session', () => {
+  test('keeps the outbox until the same user signs in again', async () => {
+    const phone = await withUnsentTrade();
+    time.ms += 180 * DAY_MS;
+    await untilRefused(phone);
+
+    await phone.signIn(phone.email);
+    await phone.sync();
+
     expect(notesOn(await device(phone.email))).toEqual(['Unsent']);
   });
 });
