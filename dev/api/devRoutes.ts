@@ -6,8 +6,8 @@ import { aiSettingSchema, type StandInAi } from './standInAi';
 const LOOPBACK_ADDRESS = /^(::1|(::ffff:)?127\.[\d.]+)$/;
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 
-/** The stand-ins' controls. They give away sign-in codes, so only this machine and its own pages may use them. */
-export function devRoutes(inbox: Inbox, ai: StandInAi, webOrigins: readonly string[]): Router {
+/** Routes that control the stand-ins. They expose sign-in codes, so they accept only loopback and `webOrigins`. */
+export function createDevRoutes(inbox: Inbox, ai: StandInAi, webOrigins: readonly string[]): Router {
   const router = Router();
 
   router.use((request, response, next) => {
@@ -17,9 +17,7 @@ export function devRoutes(inbox: Inbox, ai: StandInAi, webOrigins: readonly stri
   });
 
   router.get('/inbox', ({ query: { email } }, response) => {
-    const sent = inbox.latest(typeof email === 'string' ? email : undefined);
-    if (sent) response.json(sent);
-    else response.status(404).json(failure('not_found', 'No code has been sent'));
+    response.json(inbox.latest(typeof email === 'string' ? email : undefined) ?? null);
   });
 
   router.post('/ai', json(), (request, response) => {

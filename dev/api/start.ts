@@ -7,7 +7,7 @@ import type { AiModel } from '../../server/ports';
 import { serve } from '../../server/serve';
 import { openServices } from '../../server/services';
 import { ensureDatabase, localDatabaseUrl } from './database';
-import { devRoutes } from './devRoutes';
+import { createDevRoutes } from './devRoutes';
 import { createInbox, type SentCode } from './inbox';
 import { DEV_AUTH_SECRET, DEV_POLICY } from './settings';
 import { signInThrough, type Session } from './signIn';
@@ -60,7 +60,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
   const app = express()
     .disable('x-powered-by')
     .use(cors({ origin: webOrigins, exposedHeaders: ['Retry-After', 'Date'], maxAge: 600 }))
-    .use('/dev', devRoutes(inbox, standInAi, webOrigins))
+    .use('/dev', createDevRoutes(inbox, standInAi, webOrigins))
     .use(createApp(services));
   const server = await serve(app, services, { host, port });
   const url = `http://127.0.0.1:${server.port}`;

@@ -40,6 +40,11 @@ describe('the dev API', () => {
     expect((await call(api.url, 'GET /dev/inbox')).body).toMatchObject({ email: 'b@example.com' });
   });
 
+  it('returns null from the inbox for an address with no code', async () => {
+    const response = await call(api.url, 'GET /dev/inbox?email=unknown@example.com');
+    expect(response).toMatchObject({ status: 200, body: null });
+  });
+
   it('keeps its controls from other sites, by origin and by host name', async () => {
     expect(
       (await call(api.url, 'GET /dev/inbox', { headers: { Origin: 'https://example.com' } })).status,
