@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { namedZone } from '@domain/time/zone';
+import { newestFirst, toEntry, type Entry } from '@domain/trades/entry';
 import { MULTIPLIERS, tradeSchema, type Execution, type Leg, type Trade } from '@domain/trades/schema';
 
 type Fill = Omit<Execution, 'executedAt'> & { executedAt?: string };
@@ -53,4 +55,18 @@ export function trade(legs: Leg[], more: Partial<Trade> = {}): Trade {
     legs,
     ...more,
   });
+}
+
+/** Two 570/575/600/605 iron condors sold for 1.50. With `exitPrices`, all four legs are closed at them. */
+export function createCondorLegs(exitPrices?: number[]): Leg[] {
+  const entries = { 'buy put 570': 1.1, 'sell put 575': 1.9, 'sell call 600': 1.6, 'buy call 605': 0.9 };
+  return Object.entries(entries).map(([terms, price], index) =>
+    leg(terms, open(2, price), ...(exitPrices ? [close(2, exitPrices[index] ?? 0)] : [])),
+  );
+}
+
+/** Entries in the journal's order, as a device in `timeZone` builds them. */
+export function createJournal(trades: Trade[], timeZone = 'UTC'): Entry[] {
+  const zone = namedZone(timeZone);
+  return trades.map((each) => toEntry(each, zone)).sort(newestFirst);
 }
