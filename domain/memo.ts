@@ -1,9 +1,6 @@
-/** Works a value out once per object. Trades and journals are never changed in place, so it can't go stale. */
+import { remembered } from './remembered';
+
+/** Memoizes `compute` by object identity. Trades and journals are immutable, so a result is never stale. */
 export function oncePer<K extends object, V>(compute: (key: K) => V): (key: K) => V {
-  const known = new WeakMap<K, V>();
-  return (key) => {
-    let value = known.get(key);
-    if (value === undefined) known.set(key, (value = compute(key)));
-    return value;
-  };
+  return remembered(compute, new WeakMap<K, V>());
 }

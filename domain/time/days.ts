@@ -1,4 +1,5 @@
-import { addDays, lightFormat } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
 import { DAY_MS, type Day } from './zone';
 
 /** Noon of a day on this machine's clock, for date-fns and date pickers. No clock change skips noon. */

@@ -1,3 +1,5 @@
+import { remembered } from '../remembered';
+
 /** A moment as `toISOString` spells it. Two of them order correctly as text. */
 export type Instant = string;
 
@@ -9,7 +11,10 @@ export interface Zone {
   dayOf(instant: Instant): Day;
   /** The hour, 0 to 23, on this zone's clocks at an instant. */
   hourOf(instant: Instant): number;
-  /** The instant at which this zone's clocks show a date and `HH:mm:ss`. */
+  /**
+   * The instant of `day` and `time` (`HH:mm:ss`) in this zone. A repeated time resolves to its first occurrence,
+   * and a skipped time moves forward by the gap.
+   */
   instantAt(day: Day, time: string): Instant;
 }
 
@@ -17,11 +22,12 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const SPAN_MS = 14 * DAY_MS;
 
 /** The zone that this device is set to now. Make a new one after the setting may have changed. */
 export function deviceZone(): Zone {
-  return zoneFrom((ms) => -new Date(ms).getTimezoneOffset() * MINUTE_MS);
+  return createZone((ms) => -new Date(ms).getTimezoneOffset() * MINUTE_MS);
 }
 
 /** An IANA zone such as `Europe/Paris`. Throws a RangeError for an unknown name. */
@@ -36,7 +42,7 @@ export function namedZone(timeZone: string): Zone {
     hour: 'numeric',
     minute: 'numeric',
   });
-  return zoneFrom((ms) => {
+  return createZone((ms) => {
     const [month = 1, day, year = 0, hour = 0, minute] = wallClock.format(ms).split(/\D+/).map(Number);
     return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(ms / MINUTE_MS) * MINUTE_MS;
   });
@@ -50,38 +56,35 @@ export function marketClose(day: Day): Instant {
   return NEW_YORK.instantAt(day, '16:00:00');
 }
 
-function zoneFrom(lookUpOffset: (ms: number) => number): Zone {
-  // Look-ups are slow and offsets change rarely, so only a span whose two ends differ is asked in detail.
-  const offsetAtSpan = remembered((span) => lookUpOffset(span * SPAN_MS));
-  const offsetAtQuarter = remembered((quarter) => lookUpOffset(quarter * 15 * MINUTE_MS));
-  const dayText = remembered((days) => new Date(days * DAY_MS).toISOString().slice(0, 10));
+function createZone(lookUpOffset: (epochMs: number) => number): Zone {
+  // Look-ups are slow and offsets change rarely, so only a span whose two ends differ is queried per quarter hour.
+  const getSpanOffset = remembered((spanIndex: number) => lookUpOffset(spanIndex * SPAN_MS));
+  const getQuarterHourOffset = remembered((index: number) => lookUpOffset(index * QUARTER_HOUR_MS));
+  const formatEpochDay = remembered((epochDay: number) =>
+    new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+  );
 
-  function offsetAt(ms: number): number {
-    const span = Math.floor(ms / SPAN_MS);
-    const offset = offsetAtSpan(span);
-    return offset === offsetAtSpan(span + 1) ? offset : offsetAtQuarter(Math.floor(ms / (15 * MINUTE_MS)));
+  function getOffset(epochMs: number): number {
+    const spanIndex = Math.floor(epochMs / SPAN_MS);
+    const offset = getSpanOffset(spanIndex);
+    if (offset === getSpanOffset(spanIndex + 1)) return offset;
+    return getQuarterHourOffset(Math.floor(epochMs / QUARTER_HOUR_MS));
   }
 
-  function wallMs(instant: Instant): number {
-    const ms = Date.parse(instant);
-    return ms + offsetAt(ms);
+  function getWallClockMs(instant: Instant): number {
+    const epochMs = Date.parse(instant);
+    return epochMs + getOffset(epochMs);
   }
 
   return {
-    dayOf: (instant) => dayText(Math.floor(wallMs(instant) / DAY_MS)),
-    hourOf: (instant) => new Date(wallMs(instant)).getUTCHours(),
+    dayOf: (instant) => formatEpochDay(Math.floor(getWallClockMs(instant) / DAY_MS)),
+    hourOf: (instant) => new Date(getWallClockMs(instant)).getUTCHours(),
     instantAt(day, time) {
-      const wall = Date.parse(`${day}T${time}Z`);
-      return new Date(wall - offsetAt(wall - offsetAt(wall))).toISOString();
+      const wallClockMs = Date.parse(`${day}T${time}Z`);
+      const earlierOffset = getOffset(wallClockMs - DAY_MS);
+      const offset = getOffset(wallClockMs - earlierOffset);
+      const isSkipped = offset !== earlierOffset && getOffset(wallClockMs - offset) !== offset;
+      return new Date(wallClockMs - (isSkipped ? earlierOffset : offset)).toISOString();
     },
-  };
-}
-
-function remembered<T>(compute: (key: number) => T): (key: number) => T {
-  const known = new Map<number, T>();
-  return (key) => {
-    let value = known.get(key);
-    if (value === undefined) known.set(key, (value = compute(key)));
-    return value;
   };
 }
