@@ -1,5 +1,6 @@
 import { abs, divide, max, min, ratio, sum, toUnits, type Amount, type Units } from '../money/decimal';
-import { byTime, inRunOrder, runLeg, type LegResult } from './leg';
+import type { Instant } from '../time/zone';
+import { inRunOrder, runLeg, type LegResult } from './leg';
 import type { Leg, Trade } from './schema';
 
 /** The position as it was first put on, priced as one thing. Positive is a debit and negative a credit. */
@@ -22,8 +23,7 @@ type Run = LegResult & { leg: Leg };
 /** The legs opened no later than the first close, without those that a roll or an assignment added then. */
 export function firstLegs(legs: readonly Leg[]): readonly Leg[] {
   if (legs.length === 1) return legs;
-  const closes = legs.flatMap((leg) => leg.executions.filter(({ action }) => action === 'close'));
-  const closedAt = closes.sort(byTime)[0]?.executedAt;
+  const closedAt = findFirstCloseTime(legs);
   if (!closedAt) return legs;
 
   const first = legs.filter((leg) => {
@@ -35,7 +35,7 @@ export function firstLegs(legs: readonly Leg[]): readonly Leg[] {
 
 export function netPosition({ legs }: Pick<Trade, 'legs'>): NetPosition {
   const runs = firstLegs(legs).map((leg): Run => ({ ...runLeg(leg), leg }));
-  const size = sizeOf(runs);
+  const size = getPositionSize(runs);
   const atPeak = (run: Run, cash: Amount, quantity: Units) =>
     divide((run.leg.side === 'buy' ? cash : -cash) * run.peak, quantity);
 
@@ -65,8 +65,21 @@ export function rMultiple(trade: Pick<Trade, 'legs' | 'plannedStop'>, pnl: Amoun
   return risk === null ? null : ratio(pnl, risk);
 }
 
-function sizeOf(runs: readonly Run[]): Units {
-  const shares = runs.filter(({ leg }) => leg.kind === 'stock').map(({ peak }) => peak);
-  if (shares.length > 0) return shares.reduce(max);
-  return runs.map(({ peak, leg }) => peak * BigInt(leg.multiplier)).reduce(min);
+function getPositionSize(runs: readonly Run[]): Units {
+  const sharesBySide = { buy: 0n, sell: 0n };
+  for (const { leg, peak } of runs) {
+    if (leg.kind === 'stock') sharesBySide[leg.side] += peak;
+  }
+  const shares = max(sharesBySide.buy, sharesBySide.sell);
+  return shares > 0n ? shares : runs.map(({ peak, leg }) => peak * BigInt(leg.multiplier)).reduce(min);
+}
+
+function findFirstCloseTime(legs: readonly Leg[]): Instant | null {
+  let firstCloseTime: Instant | null = null;
+  for (const leg of legs) {
+    for (const { action, executedAt } of leg.executions) {
+      if (action === 'close' && (!firstCloseTime || executedAt < firstCloseTime)) firstCloseTime = executedAt;
+    }
+  }
+  return firstCloseTime;
 }
