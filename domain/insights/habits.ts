@@ -1,8 +1,9 @@
+import { groupBy } from '../groupBy';
 import { oncePer } from '../memo';
 import { sum, toUnits, type Amount } from '../money/decimal';
-import { storyOf } from '../options/story';
+import { storyOf, type StoryFill } from '../options/story';
 import { firstIndexWhere } from '../search';
-import { MINUTE_MS } from '../time/zone';
+import { MINUTE_MS, type Instant } from '../time/zone';
 import type { Entry } from '../trades/entry';
 import { runLeg } from '../trades/leg';
 import { netPosition, resultAtNetPrice } from '../trades/netPrice';
@@ -26,12 +27,17 @@ export interface HabitCost<E extends Entry = Entry> {
   comparison: { average: Amount; othersAverage: Amount } | null;
 }
 
+interface Order {
+  startedAt: Instant;
+  fills: StoryFill[];
+}
+
 type Rule = (entry: Entry, journal: readonly Entry[]) => boolean;
 
 const RULES = {
   pastStop: lostMoreThanTheStop,
-  addedToLoser: oncePer(addedToALoser),
-  quickReentry: followedALoss,
+  addedToLoser: oncePer(hasAddedToLoser),
+  quickReentry: isQuickReentry,
   oversized: riskedOverTwiceTheUsual,
   earlyProfit: oncePer(tookUnderHalfTheTarget),
   noRiskLimit: hadNoRiskLimit,
@@ -79,34 +85,52 @@ function lostMoreThanTheStop({ trade, result }: Entry): boolean {
   return stopRisk !== null && result.pnl + result.fees < -stopRisk;
 }
 
-/** The prices of an addition show what the legs already held were worth. Fills within a minute are one order. */
-function addedToALoser({ trade }: Entry): boolean {
+/** The prices of each opening order give the unrealized P&L of what its legs held before it. */
+function hasAddedToLoser({ trade }: Entry): boolean {
   const isScaledIn = (leg: Leg) => leg.executions.filter(({ action }) => action === 'open').length > 1;
   if (!trade.legs.some(isScaledIn)) return false;
-
-  return storyOf(trade.legs).some(({ kind, moment, fills }, index, steps) => {
-    const sincePrevious =
-      Date.parse(moment.executedAt) - Date.parse(steps[index - 1]?.moment.executedAt ?? '');
-    if (kind !== 'added' || sincePrevious < MINUTE_MS) return false;
-    const gains = fills.map(({ leg, execution }) => {
-      const earlier = leg.executions.filter(({ executedAt }) => executedAt < moment.executedAt);
-      const { held, heldCash } = runLeg({ ...leg, executions: earlier });
-      const rise = held * toUnits(execution.price) * BigInt(leg.multiplier) - heldCash;
-      return leg.side === 'buy' ? rise : -rise;
-    });
-    return sum(gains) < 0n;
-  });
+  return getOpeningOrders(trade.legs).some(
+    ({ startedAt, fills }) => sum(fills.map((fill) => getUnrealizedPnl(fill, startedAt))) < 0n,
+  );
 }
 
-/** A loss in any ticker counts. A fill that has only a date says nothing about minutes. */
-function followedALoss(entry: Entry, journal: readonly Entry[]): boolean {
-  if (entry.result.opened.tradeDate) return false;
+/** Opening fills less than a minute apart are one order. An order lists the first fill of each leg. */
+function getOpeningOrders(legs: readonly Leg[]): Order[] {
+  const orders: Order[] = [];
+  let previousMs = 0;
+  for (const { kind, moment, fills } of storyOf(legs)) {
+    if (kind !== 'opened' && kind !== 'added') continue;
+    const stepMs = Date.parse(moment.executedAt);
+    const lastOrder = orders.at(-1);
+    if (lastOrder && stepMs - previousMs < MINUTE_MS) lastOrder.fills.push(...fills);
+    else orders.push({ startedAt: moment.executedAt, fills: [...fills] });
+    previousMs = stepMs;
+  }
+  return orders.map(({ startedAt, fills }) => ({
+    startedAt,
+    fills: [...groupBy(fills, ({ leg }) => leg).values()].map(([firstFill]) => firstFill),
+  }));
+}
+
+/** The P&L of what `leg` held before `instant`, valued at the price of `execution`. */
+function getUnrealizedPnl({ leg, execution }: StoryFill, instant: Instant): Amount {
+  const executions = leg.executions.filter(({ executedAt }) => executedAt < instant);
+  const { held, heldCash } = runLeg({ ...leg, executions });
+  const valueChange = held * toUnits(execution.price) * BigInt(leg.multiplier) - heldCash;
+  return leg.side === 'buy' ? valueChange : -valueChange;
+}
+
+/**
+ * A loss in any ticker counts. The entry time is unknown for a fill that has only a date, and for a trade that
+ * opens and closes at one instant, as it does when both times are left at the form's default.
+ */
+function isQuickReentry({ result }: Entry, journal: readonly Entry[]): boolean {
+  const { opened, closed } = result;
+  if (opened.tradeDate || opened.executedAt === closed?.executedAt) return false;
   const { timedLosses } = historyOf(journal);
-  const openedMs = Date.parse(entry.result.opened.executedAt);
-  const start = firstIndexWhere(timedLosses, ({ closedMs }) => closedMs >= openedMs - REENTRY_MS);
-  return timedLosses
-    .slice(start, start + 2)
-    .some((loss) => loss.closedMs <= openedMs && loss.entry.trade.id !== entry.trade.id);
+  const openedMs = Date.parse(opened.executedAt);
+  const lastLoss = timedLosses[firstIndexWhere(timedLosses, ({ closedMs }) => closedMs > openedMs) - 1];
+  return lastLoss !== undefined && openedMs - lastLoss.closedMs <= REENTRY_MS;
 }
 
 function riskedOverTwiceTheUsual(entry: Entry, journal: readonly Entry[]): boolean {
