@@ -36,12 +36,22 @@ export function formatMoment({ executedAt, tradeDate }: Moment): string {
   return tradeDate ? formatDay(tradeDate) : formatInstant(executedAt);
 }
 
-export function formatPeriod(period: Period, { from, to }: DayRange): string {
-  if (period !== 'week') return formatDayAs(from, PERIOD_PATTERNS[period]);
-  const isOneMonth = from.slice(0, 7) === to.slice(0, 7);
-  return `${formatDayAs(from, 'MMM d')} – ${formatDate(dayToDate(to), isOneMonth ? 'd' : 'MMM d')}`;
+export function formatPeriod(period: Period, range: DayRange): string {
+  if (period !== 'week') return formatDayAs(range.from, PERIOD_PATTERNS[period]);
+  return formatPeriodWithoutYear(period, range) + formatYearSuffix(dayToDate(range.to));
 }
 
-function formatDate(date: Date, pattern = 'MMM d'): string {
-  return format(date, isThisYear(date) ? pattern : `${pattern}, yyyy`);
+/** `Dec 21 – 27`, `Dec 28 – Jan 3` or `December`. */
+export function formatPeriodWithoutYear(period: 'week' | 'month', { from, to }: DayRange): string {
+  if (period === 'month') return formatDayAs(from, 'MMMM');
+  const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
+  return `${formatDayAs(from, 'MMM d')} – ${formatDayAs(to, isSameMonth ? 'd' : 'MMM d')}`;
+}
+
+function formatDate(date: Date): string {
+  return format(date, 'MMM d') + formatYearSuffix(date);
+}
+
+function formatYearSuffix(date: Date): string {
+  return isThisYear(date) ? '' : format(date, ', yyyy');
 }
