@@ -111,8 +111,14 @@ export function readEnding(trade: Trade, kind: Ending['kind'], values: EndingVal
     .map((leg) => ({ leg, contracts: contracts === null ? runLeg(leg).held : toUnits(contracts) }));
   if (ended.length === 0) reader.flag(WHOLE_FORM, t('faults.noLegChosen'));
 
+  function createRowId(): string {
+    const id = randomUUID();
+    reader.fieldOf.set(`${id}.quantity`, 'contracts').set(`${id}.executedAt`, 'moment');
+    return id;
+  }
+
   const ending = { kind, price, moment: values.moment, leavesOutShares: values.leavesOutShares };
-  return { ...trade, legs: endOptions(trade.legs, ended, ending, { fees, now, newId: randomUUID }) };
+  return { ...trade, legs: endOptions(trade.legs, ended, ending, { fees, now, newId: createRowId }) };
 }
 
 function expiringFirst(trade: Trade): Leg[] {

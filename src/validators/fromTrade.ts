@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { abs, min, sum, toUnits, unitsText } from '@domain/money/decimal';
+import { abs, min, sum, toUnits, unitsText, type Units } from '@domain/money/decimal';
 import { allocateFees, allocateNetPrice } from '@domain/options/allocation';
 import { storyOf, type StoryFill } from '@domain/options/story';
 import type { Day } from '@domain/time/zone';
-import { cashFlow } from '@domain/trades/leg';
+import { cashFlow, runLeg } from '@domain/trades/leg';
 import { firstLegs } from '@domain/trades/netPrice';
-import { MULTIPLIERS, type Leg, type Trade } from '@domain/trades/schema';
+import type { Leg, Trade } from '@domain/trades/schema';
 import { asTyped } from '@/lib/numbers';
 import { blankValues } from './layout';
-import { newRound, type Fill, type Round } from './round';
+import { getLotSize, newFill, newRound, type Fill, type Round } from './round';
 import type { TradeValues } from './tradeValues';
 
 /** A saved trade as the form shows it. Read back untouched, it gives the same trade. */
@@ -24,23 +24,42 @@ export function valuesToEdit(trade: Trade): TradeValues {
   };
 }
 
-/** A new trade on the same idea: its ticker, first legs, size and tags, without prices or a past expiry. */
+/** Values for a new trade with the same ticker, first legs, peak sizes and tags, without prices or past expiries. */
 export function valuesToRepeat(
   { instrument, ticker, strategy, direction, tags, legs }: Trade,
   today: Day,
 ): TradeValues {
-  const first = firstLegs(legs).map((leg) => ({ ...leg, id: randomUUID() }));
-  const terms = legValues(first);
-  const coming = <T extends string | null>(expiry: T) => (expiry && expiry < today ? '' : expiry);
-  const lead = first.find(({ kind }) => kind !== 'stock') ?? first[0];
-  const entry = newRound('open', first, asTyped(lead?.executions[0]?.quantity ?? null));
+  const newLegs = firstLegs(legs).map((leg) => ({ ...leg, id: randomUUID() }));
+  const terms = legValues(newLegs);
+  const clearPastExpiry = <T extends string | null>(expiry: T) => (expiry && expiry < today ? '' : expiry);
+  const entry = createEntryAtPeakSize(newLegs);
   return {
     ...blankValues(instrument),
-    ...{ ticker, strategy, direction, tags },
-    expiry: coming(terms.expiry),
-    legs: terms.legs.map((leg) => ({ ...leg, expiry: coming(leg.expiry) })),
-    rounds: instrument === 'stock' ? [entry, newRound('close', first)] : [entry],
+    ticker,
+    strategy,
+    direction,
+    tags,
+    expiry: clearPastExpiry(terms.expiry),
+    legs: terms.legs.map((leg) => ({ ...leg, expiry: clearPastExpiry(leg.expiry) })),
+    rounds: instrument === 'stock' ? [entry, newRound('close', newLegs)] : [entry],
   };
+}
+
+function createEntryAtPeakSize(legs: readonly Leg[]): Round {
+  const leadLeg = legs.find(({ kind }) => kind !== 'stock') ?? legs[0];
+  if (!leadLeg) throw new RangeError('legs must not be empty');
+  const leadQuantity = runLeg(leadLeg).peak;
+  const fills = legs.map((leg): [string, Fill] => [
+    leg.id,
+    { ...newFill(), quantity: formatOwnQuantity(leg, runLeg(leg).peak, leadLeg, leadQuantity) },
+  ]);
+  return { ...newRound('open', [], asTyped(unitsText(leadQuantity))), fills: Object.fromEntries(fills) };
+}
+
+/** Blank when `quantity` follows from the round's quantity, which is the `leadQuantity` of `leadLeg`. */
+function formatOwnQuantity(leg: Leg, quantity: Units, leadLeg: Leg, leadQuantity: Units): string {
+  const isImplied = quantity === leadQuantity * getLotSize(leg, leadLeg.kind !== 'stock');
+  return isImplied ? '' : asTyped(unitsText(quantity));
 }
 
 function legValues(legs: readonly Leg[]): Pick<TradeValues, 'expiry' | 'legs'> {
@@ -74,7 +93,7 @@ function oncePerLeg(fills: readonly StoryFill[]): Batch[] {
   return batches;
 }
 
-/** Shows a value once for the round wherever that gives the same executions back. */
+/** Quantity, fees and net price are set on the round wherever reading them back reproduces `batch` exactly. */
 function toRound(batch: Batch): Round {
   const lead = batch.find(({ leg }) => leg.kind !== 'stock') ?? batch[0];
   const { id: key, action, event, quantity, executedAt, tradeDate } = lead.execution;
@@ -82,30 +101,28 @@ function toRound(batch: Batch): Round {
     isBought: (leg.side === 'buy') === (action === 'open'),
     shares: toUnits(execution.quantity) * BigInt(leg.multiplier),
   }));
-  const matches = (amounts: bigint[] | null, field: 'fees' | 'price') =>
+  const matchesField = (amounts: bigint[] | null, field: 'fees' | 'price') =>
     batch.every(({ execution }, index) => toUnits(execution[field]) === amounts?.[index]);
 
   const fees = sum(batch.map(({ execution }) => toUnits(execution.fees)));
-  const sharesFees = matches(allocateFees(fees, parts), 'fees');
-  const paid =
+  const isFeeTotal = matchesField(allocateFees(fees, parts), 'fees');
+  const netPrice =
     -sum(batch.map(({ leg, execution }) => cashFlow(leg, execution))) /
     parts.map(({ shares }) => shares).reduce(min);
   const isNet =
     batch.length > 1 &&
     batch.every(({ leg, execution }) => execution.priceAllocated && leg.kind !== 'stock') &&
-    matches(allocateNetPrice(paid, parts), 'price');
+    matchesField(allocateNetPrice(netPrice, parts), 'price');
 
   const fills = batch.map(({ leg, execution }): [string, Fill] => {
-    const lot = leg.kind === 'stock' && lead.leg.kind !== 'stock' ? MULTIPLIERS.call : 1;
     const { id, price, sourceKey, priceAllocated } = execution;
     return [
       leg.id,
       {
         id,
         price: isNet ? '' : asTyped(price),
-        quantity:
-          toUnits(execution.quantity) === toUnits(quantity) * BigInt(lot) ? '' : asTyped(execution.quantity),
-        fees: sharesFees ? '' : asTyped(execution.fees),
+        quantity: formatOwnQuantity(leg, toUnits(execution.quantity), lead.leg, toUnits(quantity)),
+        fees: isFeeTotal ? '' : asTyped(execution.fees),
         moment: null,
         stored: {
           position: leg.executions.indexOf(execution),
@@ -117,11 +134,15 @@ function toRound(batch: Batch): Round {
   });
 
   return {
-    ...{ key, action, event },
+    key,
+    action,
+    event,
     moment: { executedAt, tradeDate },
     quantity: asTyped(quantity),
-    fees: sharesFees && fees > 0n ? asTyped(unitsText(fees)) : '',
-    net: isNet ? { price: asTyped(unitsText(abs(paid))), side: paid < 0n ? 'credit' : 'debit' } : null,
+    fees: isFeeTotal && fees > 0n ? asTyped(unitsText(fees)) : '',
+    net: isNet
+      ? { price: asTyped(unitsText(abs(netPrice))), side: netPrice < 0n ? 'credit' : 'debit' }
+      : null,
     fills: Object.fromEntries(fills),
   };
 }

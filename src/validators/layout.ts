@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { STRATEGY_LAYOUTS, type LegShape } from '@domain/options/strategy';
 import { STRATEGIES, type Leg, type Strategy, type Trade } from '@domain/trades/schema';
 import { isStored, newRound, withLeg, type Round } from './round';
+import { addOptionFill, removeFill } from './roundFills';
 import type { LegValues, TradeValues } from './tradeValues';
 
 const STOCK_STRATEGIES: readonly Strategy[] = ['long_stock', 'short_stock'];
@@ -67,24 +68,28 @@ export function withStrategy(current: TradeValues, strategy: Strategy): TradeVal
   return { ...values, strategy, direction: null, legs, rounds };
 }
 
+/** Adds an option leg to the first entry and to every round that is not saved yet. */
 export function withNewLeg(values: TradeValues): TradeValues {
-  const last = values.legs.at(-1);
+  const lastLeg = values.legs.at(-1);
   const leg = newLeg({
-    side: last?.side === 'buy' ? 'sell' : 'buy',
-    kind: last?.kind === 'put' ? 'put' : 'call',
+    side: lastLeg?.side === 'buy' ? 'sell' : 'buy',
+    kind: lastLeg?.kind === 'put' ? 'put' : 'call',
   });
-  const rounds = values.rounds.map((round, index) => withLeg(round, leg.id, index === 0 || !isStored(round)));
+  const rounds = values.rounds.map((round, index) =>
+    index === 0 || !isStored(round) ? addOptionFill(round, leg.id, values.legs) : round,
+  );
   return { ...values, legs: [...values.legs, leg], rounds };
 }
 
 export function withoutLeg(values: TradeValues, legId: string): TradeValues {
-  const rounds = values.rounds.map((round) => withLeg(round, legId, false));
-  const taken = rounds.filter(({ fills }) => Object.keys(fills).length > 0);
+  const rounds = values.rounds
+    .map((round) => removeFill(round, legId, values.legs))
+    .filter(({ fills }) => Object.keys(fills).length > 0);
   const legs = values.legs.filter(({ id }) => id !== legId);
   return {
     ...values,
     legs,
-    rounds: taken[0]?.action === 'open' ? taken : [newRound('open', legs, '1'), ...taken],
+    rounds: rounds[0]?.action === 'open' ? rounds : [newRound('open', legs, '1'), ...rounds],
   };
 }
 

@@ -2,9 +2,9 @@ import { max, ONE, sum, toUnits, unitsText, type Units } from '@domain/money/dec
 import { allocateFees, allocateNetPrice, type OrderPart } from '@domain/options/allocation';
 import { payoffOf } from '@domain/options/payoff';
 import { runLeg, withExecution } from '@domain/trades/leg';
-import { MULTIPLIERS, type Leg } from '@domain/trades/schema';
+import type { Leg } from '@domain/trades/schema';
 import { WHOLE_FORM, type Reader } from './reader';
-import { allowsNetPrice, countsContracts, type Fill, type Round } from './round';
+import { allowsNetPrice, countsContracts, getLotSize, type Fill, type Round } from './round';
 
 interface Part extends OrderPart {
   leg: Leg;
@@ -14,23 +14,29 @@ interface Part extends OrderPart {
   quantity: Units;
 }
 
-/** The legs with a round's executions added; as they were, if the round can't be read. */
+/** Returns `legs` with the executions of `round` added, or unchanged if the round has an issue. */
 export function readRound(legs: Leg[], round: Round, name: string, reader: Reader): Leg[] {
-  const issuesBefore = reader.issues.length;
+  const initialIssueCount = reader.issues.length;
+  const isInContracts = countsContracts(round, legs);
   const parts = legs.flatMap((leg): Part | [] => {
     const fill = round.fills[leg.id];
     if (!fill) return [];
     const field = `${name}.fills.${leg.id}`;
-    const isOwn = fill.quantity.trim() !== '';
-    const quantityField = `${isOwn ? field : name}.quantity`;
+    const hasOwnQuantity = fill.quantity.trim() !== '';
+    const quantityField = `${hasOwnQuantity ? field : name}.quantity`;
     reader.fieldOf.set(`${fill.id}.quantity`, quantityField);
     reader.fieldOf.set(`${fill.id}.executedAt`, `${fill.moment ? field : name}.moment`);
 
-    const ifBlank = round.action === 'open' ? reader.t('faults.quantityMissing') : undefined;
-    const typed = reader.positive(quantityField, isOwn ? fill.quantity : round.quantity, ifBlank);
-    const lot = !isOwn && leg.kind === 'stock' && countsContracts(round, legs) ? MULTIPLIERS.call : 1;
-    // Closing "all" of nothing is tried as one, so that the trade's own rule refuses it.
-    const quantity = typed === null ? max(runLeg(leg).held, 0n) || ONE : toUnits(typed) * BigInt(lot);
+    const blankMessage = round.action === 'open' ? reader.t('faults.quantityMissing') : undefined;
+    const typedQuantity = reader.positive(
+      quantityField,
+      hasOwnQuantity ? fill.quantity : round.quantity,
+      blankMessage,
+    );
+    const lotSize = hasOwnQuantity ? 1n : getLotSize(leg, isInContracts);
+    // A blank close of a leg with nothing open uses a quantity of 1, so that validation reports an over-close.
+    const quantity =
+      typedQuantity === null ? max(runLeg(leg).held, 0n) || ONE : toUnits(typedQuantity) * lotSize;
     const isBought = (leg.side === 'buy') === (round.action === 'open');
     return { leg, fill, field, quantity, isBought, shares: quantity * BigInt(leg.multiplier) };
   });
@@ -43,7 +49,7 @@ export function readRound(legs: Leg[], round: Round, name: string, reader: Reade
         reader.decimal(`${field}.price`, fill.price, reader.t('faults.priceMissing')),
       );
   const fees = readFees(parts, round, name, reader);
-  if (reader.issues.length > issuesBefore) return legs;
+  if (reader.issues.length > initialIssueCount) return legs;
 
   return parts.reduce((current, { leg, fill, quantity }, index) => {
     const price = prices[index] ?? '0';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 import { readTypedNumber } from '@domain/money/typed';
 import type { Instant } from '@domain/time/zone';
-import { decimalSchema, positiveDecimalSchema, type Trade } from '@domain/trades/schema';
+import { decimalSchema, positiveDecimalSchema, tradeSchema, type Trade } from '@domain/trades/schema';
 import { findFaults } from '@domain/trades/validate';
 import { DECIMAL_MARK } from '@/lib/numbers';
 
@@ -30,7 +30,7 @@ export interface Reading {
   issues: Issue[];
 }
 
-/** Reads a form, then puts the trade through the rules that the server applies and places each fault at its field. */
+/** Reads `values`, applies the server's rules and schema to the trade, and reports each fault at its field. */
 export function readForm<Values>(
   read: ReadForm<Values>,
   values: Values,
@@ -38,16 +38,29 @@ export function readForm<Values>(
 ): Reading {
   const reader = createReader(surroundings);
   const trade = read(values, reader);
-  const isWhole = reader.issues.length === 0;
+  const isComplete = reader.issues.length === 0;
 
   for (const { code, path } of findFaults(trade, new Date(surroundings.now))) {
-    const leg = trade.legs[Number(path[1])];
-    const row = path.length > 3 ? leg?.executions[Number(path[3])] : leg;
-    const field = reader.fieldOf.get(`${row?.id}.${path.at(-1)}`);
-    // A fill that couldn't be read is left out, which would make the others look wrong.
-    if (isWhole || (field && row === leg)) reader.flag(field ?? WHOLE_FORM, surroundings.t(`faults.${code}`));
+    const field = findField(trade, path, reader);
+    // An unreadable fill is omitted from the trade, which would cause false faults in the other executions.
+    const isLegTerm = field !== WHOLE_FORM && !path.includes('executions');
+    if (isComplete || isLegTerm) reader.flag(field, surroundings.t(`faults.${code}`));
+  }
+  if (reader.issues.length === 0) {
+    // Picked dates and derived numbers, such as 100 shares per contract, have not been through the schema yet.
+    for (const { path, message } of tradeSchema.safeParse(trade).error?.issues ?? []) {
+      reader.flag(findField(trade, path, reader), message);
+    }
   }
   return { trade, issues: reader.issues };
+}
+
+/** Maps a `path` in `trade`, such as `['legs', 0, 'executions', 1, 'quantity']`, to the field that supplied it. */
+function findField(trade: Trade, path: readonly PropertyKey[], reader: Reader): string {
+  const [, legIndex, , executionIndex] = path;
+  const leg = trade.legs[Number(legIndex)];
+  const row = executionIndex === undefined ? leg : leg?.executions[Number(executionIndex)];
+  return reader.fieldOf.get(`${row?.id}.${String(path.at(-1))}`) ?? WHOLE_FORM;
 }
 
 function createReader({ t, now, currencySymbol }: Surroundings) {

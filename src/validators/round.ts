@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { tradeSchema, type Leg } from '@domain/trades/schema';
+import { MULTIPLIERS, tradeSchema, type Leg } from '@domain/trades/schema';
 
 const execution = tradeSchema.shape.legs.element.shape.executions.element;
 
@@ -76,4 +76,9 @@ export function allowsNetPrice(round: Round, legs: readonly Pick<Leg, 'id' | 'ki
 /** With options among its legs, a round is counted in contracts and its shares follow at 100 each. */
 export function countsContracts(round: Round, legs: readonly Pick<Leg, 'id' | 'kind'>[]): boolean {
   return legs.some(({ id, kind }) => id in round.fills && kind !== 'stock');
+}
+
+/** The quantity of `leg` per unit of its round's quantity: 100 for shares in a round that counts contracts. */
+export function getLotSize(leg: Pick<Leg, 'kind'>, isInContracts: boolean): bigint {
+  return BigInt(leg.kind === 'stock' && isInContracts ? MULTIPLIERS.call : 1);
 }
