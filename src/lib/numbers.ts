@@ -9,6 +9,7 @@ export const DASH = '—';
 
 const GROUP_MARK = DECIMAL_MARK === ',' ? '.' : ',';
 const MINUS = '−';
+const COMPACT_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 
 /** A gain or loss to the cent, with its sign, so that colour is never the only cue. */
 export function formatPnl(amount: Amount, symbol: string): string {
@@ -23,11 +24,14 @@ export function formatCash(amount: Amount, symbol: string): string {
 
 /** At most five characters after the sign, for a calendar cell or an axis. */
 export function formatCompact(amount: Amount): string {
-  const whole = Number(abs(divide(amount, ONE * ONE)));
-  const power = Math.min(Math.floor(Math.log10(Math.max(whole * 1.0005, 1)) / 3), 4);
-  const scaled = whole / 1000 ** power;
-  const digits = scaled.toFixed(power > 0 && scaled < 9.95 ? 1 : 0);
-  return signOf(toCents(amount)) + formatNumber(digits) + ['', 'k', 'M', 'B', 'T'][power];
+  let scaled = Number(abs(divide(amount, ONE * ONE)));
+  let suffixIndex = 0;
+  while (Math.round(scaled) >= 1000 && suffixIndex < COMPACT_SUFFIXES.length - 1) {
+    scaled /= 1000;
+    suffixIndex += 1;
+  }
+  const decimals = suffixIndex > 0 && scaled < 9.95 ? 1 : 0;
+  return signOf(toCents(amount)) + formatFixed(scaled, decimals) + COMPACT_SUFFIXES[suffixIndex];
 }
 
 /** A price with two decimals, or up to `decimals` where it has them. */
@@ -59,9 +63,12 @@ export function formatFixed(value: number | null, decimals = 0): string {
   return value === null ? DASH : formatSigned(value, decimals).replace('+', '');
 }
 
+/** Rounds half away from zero, as amounts do. */
 export function formatSigned(value: number, decimals = 0): string {
-  const size = Math.abs(value).toFixed(decimals);
-  return signOf(Number(size) * Math.sign(value)) + formatNumber(size);
+  const scale = 10 ** decimals;
+  // `toPrecision` removes the binary error that would round an exact half such as 1.005 down.
+  const magnitude = Math.round(Number((Math.abs(value) * scale).toPrecision(15))) / scale;
+  return signOf(magnitude * Math.sign(value)) + formatNumber(magnitude.toFixed(decimals));
 }
 
 export function formatR(multiple: number | null): string {
