@@ -6,15 +6,21 @@ import { useErrorToast } from './useErrorText';
 import { useCelebrate } from './useProgress';
 import { useSession } from './useSession';
 
-/** Stores a user's change to trades, and celebrates the XP that it earns. */
-export function useCommit() {
+/**
+ * Stores a user's change to trades and shows the XP that it earns.
+ * `onCommitted` also runs when the change unmounts the caller, unlike a callback passed to `mutate`.
+ */
+export function useCommit(onCommitted?: () => void) {
   const { journal } = useSession();
-  const celebrate = useCelebrate();
+  const showXpReward = useCelebrate();
   return useMutation({
     mutationFn: (changes: TradeChanges) => journal.commit(changes),
-    // An earlier offer to undo would now take this change back as well.
+    // The Undo button of an earlier toast would revert this change too.
     onMutate: () => showToast(null),
-    onSuccess: celebrate,
+    onSuccess(xpEvents) {
+      showXpReward(xpEvents);
+      onCommitted?.();
+    },
   });
 }
 

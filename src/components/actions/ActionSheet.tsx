@@ -23,7 +23,7 @@ interface ActionSheetProps<Values> extends ActionProps {
   children: ReactNode;
 }
 
-/** One event in a trade's life: it shows the resulting P&L before it is saved, and can be undone right after. */
+/** A form for one action on a trade. It previews the resulting P&L, and offers Undo after saving. */
 export function ActionSheet<Values extends FieldValues>({
   trade,
   title,
@@ -38,24 +38,22 @@ export function ActionSheet<Values extends FieldValues>({
   const hasChanges = useHasChanges(form, initial);
   const confirmDiscard = useConfirmDiscard();
   const offerUndo = useOfferUndo();
-  const commit = useCommit();
+  const commit = useCommit(() => {
+    onClose();
+    offerUndo(doneMessage, { save: [trade] });
+  });
 
-  async function leave() {
+  async function requestClose() {
     if (!hasChanges || (await confirmDiscard())) onClose();
   }
 
-  function finish() {
-    onClose();
-    offerUndo(doneMessage, { save: [trade] });
-  }
-
-  const save = form.handleSubmit((changed) => commit.mutate({ save: [changed] }, { onSuccess: finish }));
+  const submitForm = form.handleSubmit((updatedTrade) => commit.mutate({ save: [updatedTrade] }));
 
   return (
-    <Sheet title={title} isPinned={hasChanges} onClose={leave}>
+    <Sheet title={title} isPinned={hasChanges} onClose={requestClose}>
       <FormScope form={form}>
         {children}
-        <SaveBar saving={commit} onSave={save} />
+        <SaveBar saving={commit} onSave={submitForm} />
       </FormScope>
     </Sheet>
   );

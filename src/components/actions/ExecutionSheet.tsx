@@ -28,7 +28,7 @@ export function ExecutionSheet({ action, ...sheet }: ActionProps & Pick<Round, '
       {...sheet}
       title={t(`actions.${action}.title`)}
       doneMessage={t(`actions.${action}.done`)}
-      start={() => ({ round: newRound(action, legs, action === 'close' ? heldByEach(legs) : '') })}
+      start={() => ({ round: createInitialRound(action, legs) })}
       read={({ round }, reader) => ({ ...trade, legs: readRound(trade.legs, round, 'round', reader) })}
     >
       {action === 'open' && <ActionToggle />}
@@ -52,8 +52,15 @@ function ActionToggle() {
   );
 }
 
-/** Blank, which also means all, when the legs hold different amounts. */
-function heldByEach(legs: readonly Leg[]): string {
+/** A position that was entered by its net price is offered the net price field again. */
+function createInitialRound(action: Round['action'], legs: readonly Leg[]): Round {
+  const round = newRound(action, legs, action === 'close' ? getCommonOpenQuantity(legs) : '');
+  const hasNetPrice = legs.every((leg) => leg.executions.some((execution) => execution.priceAllocated));
+  return hasNetPrice ? { ...round, net: { price: '', side: null } } : round;
+}
+
+/** Returns '', which the form reads as "all", when the open quantities of `legs` differ. */
+function getCommonOpenQuantity(legs: readonly Leg[]): string {
   const [held = 0n, ...others] = new Set(legs.map((leg) => runLeg(leg).held));
   const isOneUnit = new Set(legs.map(({ multiplier }) => multiplier)).size === 1;
   return isOneUnit && others.length === 0 ? asTyped(unitsText(held)) : '';

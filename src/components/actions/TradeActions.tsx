@@ -1,48 +1,55 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { expiringOf } from '@domain/options/openPositions';
 import type { Entry } from '@domain/trades/entry';
 import type { Trade } from '@domain/trades/schema';
 import { Button, Row } from '@/components/common';
+import { useClockStore } from '@/stores/clockStore';
 import { openOptions } from '@/validators/actions';
 import type { ActionProps } from './ActionSheet';
+import { AddLegSheet } from './AddLegSheet';
 import { EndingSheet } from './EndingSheet';
 import { ExecutionSheet } from './ExecutionSheet';
 import { RollSheet } from './RollSheet';
 
-const WITH_OPTIONS = ['close', 'open', 'roll', 'expiry', 'delivery', 'settlement'] as const;
+const ALL_ACTIONS = ['close', 'open', 'roll', 'addLeg', 'expiry', 'settlement', 'delivery'] as const;
 
-type Action = (typeof WITH_OPTIONS)[number];
+type Action = (typeof ALL_ACTIONS)[number];
 
-/** What can happen to a trade next. */
-export function TradeActions({ entry: { trade, result } }: { entry: Entry }) {
+/** A button for each action that the trade's state allows, and the sheet of the chosen one. */
+export function TradeActions({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
-  const [started, setStarted] = useState<{ action: Action; trade: Trade } | null>(null);
-  const actions: readonly Action[] = result.closed
-    ? ['open']
-    : openOptions(trade).length > 0
-      ? WITH_OPTIONS
-      : ['close', 'open'];
+  const { trade } = entry;
+  const [activeSheet, setActiveSheet] = useState<{ action: Action; trade: Trade } | null>(null);
+  const isPastExpiry = useClockStore(({ now }) => expiringOf(trade, now.toISOString()).isPastExpiry);
+  const primaryAction = isPastExpiry ? 'expiry' : 'close';
 
   return (
     <>
       <Row wraps align="stretch">
-        {actions.map((action) => (
+        {getAvailableActions(entry).map((action) => (
           <Button
             grows
             key={action}
-            look={action === 'close' ? 'filled' : 'outlined'}
+            look={action === primaryAction ? 'filled' : 'outlined'}
             label={t(`actions.${action}.title`)}
-            onPress={() => setStarted({ action, trade })}
+            onPress={() => setActiveSheet({ action, trade })}
           />
         ))}
       </Row>
-      {started && <SheetFor {...started} onClose={() => setStarted(null)} />}
+      {activeSheet && <ActiveSheet {...activeSheet} onClose={() => setActiveSheet(null)} />}
     </>
   );
 }
 
-function SheetFor({ action, ...sheet }: ActionProps & { action: Action }) {
+function ActiveSheet({ action, ...sheet }: ActionProps & { action: Action }) {
+  if (action === 'addLeg') return <AddLegSheet {...sheet} />;
   if (action === 'roll') return <RollSheet {...sheet} />;
   if (action === 'open' || action === 'close') return <ExecutionSheet {...sheet} action={action} />;
   return <EndingSheet {...sheet} kind={action} />;
+}
+
+function getAvailableActions({ trade, result }: Entry): readonly Action[] {
+  if (result.closed) return ['open'];
+  return openOptions(trade).length > 0 ? ALL_ACTIONS : ['close', 'open', 'addLeg'];
 }

@@ -17,6 +17,8 @@ const LISTS = [
   { key: 'suggestions', icon: 'lightbulb', tone: 'caution' },
 ] as const;
 
+const ICON_SIZE = 20;
+
 export function AnalysisCard({ entry: { trade, result } }: { entry: Entry }) {
   const { t } = useTranslation();
   const { job, done } = useAnalyses(trade.id);
@@ -70,19 +72,24 @@ function Critique({ analysis }: { analysis: Analysis }) {
         caption={dotted(formatInstant(analysis.createdAt), analysis.model)}
       />
       {LISTS.filter(({ key }) => analysis[key].length > 0).map(({ key, icon, tone }) => (
-        <Row key={key} align="flex-start">
-          <Icon name={icon} tone={tone} size={20} />
-          <Column fills gap="xs">
+        <Column key={key} gap="xs">
+          <Row>
+            <Icon name={icon} tone={tone} size={ICON_SIZE} />
             <Text variant="strong" tone={tone}>
               {t(`ai.${key}`)}
             </Text>
-            {analysis[key].map((point, index) => (
-              <Text key={index} selectable>
-                {point}
+          </Row>
+          {analysis[key].map((point, index) => (
+            <Row key={index} align="flex-start">
+              <Text aria-hidden tone={tone} align="center" style={{ width: ICON_SIZE }}>
+                •
               </Text>
-            ))}
-          </Column>
-        </Row>
+              <Column fills>
+                <Text selectable>{point}</Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
       ))}
     </Column>
   );

@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 import { equityCurve } from '@domain/insights/overview';
 import { max, min, plotAmount } from '@domain/money/decimal';
 import type { Entry } from '@domain/trades/entry';
@@ -20,8 +21,7 @@ interface EquityLineProps {
 
 const MAX_POINTS = 120;
 const SCALE = 100;
-/** The library draws this far below its own top. */
-const TOP_GAP = 10;
+const TOP_PADDING = 10;
 
 /** Cumulative P&L from zero, a point per closed trade. Draws nothing without one. */
 export const EquityLine = memo(function EquityLine({ entries, height, showsRange }: EquityLineProps) {
@@ -30,12 +30,13 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
   const { colors } = useTheme();
   const styles = useStyles();
   const { width, onLayout } = useWidth();
+  const gradientId = useId();
 
   const { values } = equityCurve(entries);
   if (values.length < 2) return null;
   const points = thinOut(values, MAX_POINTS);
   const [low, high, end] = [points.reduce(min), points.reduce(max), points.at(-1) ?? 0n];
-  const scaled = (value: bigint) => (plotAmount(value - low) / (plotAmount(high - low) || 1)) * SCALE;
+  const scaleValue = (value: bigint) => (plotAmount(value - low) / (plotAmount(high - low) || 1)) * SCALE;
   const color = end < 0n ? colors.loss : colors.gain;
   const trades = t('common.tradeCount', { count: values.length - 1 });
 
@@ -46,15 +47,15 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
         role="img"
         aria-label={t('charts.curve', { trades, low: pnl(low), high: pnl(high), end: pnl(end) })}
         onLayout={onLayout}
-        style={[styles.frame, { height: height + TOP_GAP + 2 }]}
+        style={[styles.frame, { height: height + TOP_PADDING + 2 }]}
       >
-        <View style={[styles.zero, { top: TOP_GAP + height * (1 - scaled(0n) / SCALE) }]} />
+        <View style={[styles.zero, { top: TOP_PADDING + height * (1 - scaleValue(0n) / SCALE) }]} />
         {width > 0 && (
           <LineChart
             {...BARE_CHART}
             areaChart
             hideDataPoints
-            data={points.map((point) => ({ value: scaled(point) }))}
+            data={points.map((point) => ({ value: scaleValue(point) }))}
             width={width}
             height={height}
             maxValue={SCALE}
@@ -62,10 +63,14 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
             initialSpacing={1}
             thickness={2}
             color={color}
-            startFillColor={color}
-            endFillColor={color}
-            startOpacity={0.2}
-            endOpacity={0.06}
+            yAxisExtraHeight={TOP_PADDING}
+            areaGradientId={gradientId}
+            areaGradientComponent={() => (
+              <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+                <Stop offset={0} stopColor={color} stopOpacity={0.2} />
+                <Stop offset={1} stopColor={color} stopOpacity={0.06} />
+              </LinearGradient>
+            )}
           />
         )}
       </View>

@@ -15,7 +15,7 @@ interface PayoffDiagramProps {
 const PLOT_HEIGHT = 76;
 const MARGIN = 3;
 const AXIS_HEIGHT = 20;
-const CHARACTER_WIDTH = 7;
+const CHARACTER_WIDTH = 8;
 
 /** The payoff is straight between strikes and breakevens, so joining those points draws it exactly. */
 export function PayoffDiagram({ position, payoff: { strikes, breakevens }, label }: PayoffDiagramProps) {

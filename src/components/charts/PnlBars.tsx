@@ -4,7 +4,7 @@ import { plotAmount, type Amount } from '@domain/money/decimal';
 import { Text } from '@/components/common';
 import { useMoney } from '@/hooks/useMoney';
 import { useWidth } from '@/hooks/useWidth';
-import { useTheme } from '@/theme';
+import { SPACE, useTheme } from '@/theme';
 import { BARE_CHART } from './bareChart';
 
 interface Bar {
@@ -16,7 +16,6 @@ interface Bar {
 
 const STEPS = 20;
 const STEP_HEIGHT = 6;
-const NAME_WIDTH = 64;
 
 /** Gains above a zero line and losses below it. */
 export function PnlBars({ bars }: { bars: readonly Bar[] }) {
@@ -26,10 +25,10 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
 
   const values = bars.map(({ amount }) => plotAmount(amount));
   const step = (Math.max(...values, 0) - Math.min(...values, 0) || 1) / STEPS;
-  const above = Math.max(Math.ceil(Math.max(...values) / step), 1);
-  const below = Math.max(Math.ceil(-Math.min(...values) / step), 0);
-  const slot = width / bars.length;
-  const barWidth = Math.min(slot * 0.6, 40);
+  const positiveStepCount = Math.max(Math.ceil(Math.max(...values) / step), 1);
+  const negativeStepCount = Math.max(Math.ceil(-Math.min(...values) / step), 0);
+  const columnWidth = width / bars.length;
+  const barWidth = Math.min(columnWidth * 0.6, 40);
 
   return (
     <View
@@ -38,7 +37,15 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
       aria-label={bars.map(({ name, amount }) => `${name} ${pnl(amount)}`).join(', ')}
       onLayout={onLayout}
     >
-      <View style={[styles.plot, { height: (above + below) * STEP_HEIGHT + 16 }]}>
+      <View
+        style={[
+          styles.plot,
+          {
+            height: (positiveStepCount + negativeStepCount) * STEP_HEIGHT + SPACE.md + SPACE.sm,
+            paddingLeft: (columnWidth - barWidth) / 2,
+          },
+        ]}
+      >
         {width > 0 && (
           <BarChart
             {...BARE_CHART}
@@ -49,16 +56,18 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
             }))}
             width={width}
             barWidth={barWidth}
-            spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            spacing={columnWidth - barWidth}
+            initialSpacing={0}
+            yAxisExtraHeight={SPACE.md}
+            xAxisLength={width - (columnWidth - barWidth)}
             barBorderTopLeftRadius={3}
             barBorderTopRightRadius={3}
             stepValue={1}
             stepHeight={STEP_HEIGHT}
-            maxValue={above}
-            noOfSections={above}
-            mostNegativeValue={-below}
-            noOfSectionsBelowXAxis={below}
+            maxValue={positiveStepCount}
+            noOfSections={positiveStepCount}
+            mostNegativeValue={-negativeStepCount}
+            noOfSectionsBelowXAxis={negativeStepCount}
             xAxisThickness={1}
             xAxisColor={colors.outline}
           />
@@ -74,7 +83,7 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
             allowFontScaling={false}
             style={styles.name}
           >
-            {slot < NAME_WIDTH ? code : name}
+            {code}
           </Text>
         ))}
       </View>
@@ -84,6 +93,6 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
 
 const styles = StyleSheet.create({
   plot: { overflow: 'hidden', pointerEvents: 'none' },
-  names: { flexDirection: 'row' },
+  names: { flexDirection: 'row', marginBottom: SPACE.sm },
   name: { flex: 1 },
 });

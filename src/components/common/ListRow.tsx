@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { ROUND, SPACE, themedStyles, tint, useTheme, type Tone } from '@/theme';
 import type { IconName } from './glyphs';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
   caption?: string;
+  /** Extends the caption under `value`, as on a narrow screen. */
+  hasLongCaption?: boolean;
   icon?: IconName;
   tone?: Tone;
   /** Sits right after the title. */
@@ -26,6 +29,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   caption,
+  hasLongCaption,
   icon,
   tone = 'primary',
   mark,
@@ -35,19 +39,24 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const isCaptionFullWidth = useIsNarrow() || hasLongCaption;
+  const captionText = !!caption && <Text variant="caption">{caption}</Text>;
   const content = (
     <>
       {icon && <RoundIcon name={icon} tone={tone} />}
-      <View style={styles.middle}>
-        <View style={styles.texts}>
-          <Row gap="xs">
-            <Text variant="strong">{title}</Text>
-            {mark}
-          </Row>
-          {!!caption && <Text variant="caption">{caption}</Text>}
+      <Column fills>
+        <View style={styles.middle}>
+          <View style={[styles.texts, !isCaptionFullWidth && styles.textsWithCaption]}>
+            <Row gap="xs">
+              <Text variant="strong">{title}</Text>
+              {mark}
+            </Row>
+            {!isCaptionFullWidth && captionText}
+          </View>
+          {value}
         </View>
-        {value}
-      </View>
+        {isCaptionFullWidth && captionText}
+      </Column>
       {end === undefined ? onPress && <Icon name="chevron_right" size={20} /> : end}
     </>
   );
@@ -84,7 +93,8 @@ const useStyles = themedStyles(() => ({
     minHeight: 56,
     paddingVertical: SPACE.sm,
   },
-  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 76 },
+  middle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  textsWithCaption: { flexBasis: 120 },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: ROUND },
 }));

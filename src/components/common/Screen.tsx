@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { goBack } from '@/lib/navigation';
 import { SPACE, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
@@ -24,6 +25,7 @@ interface ScreenProps {
 export function Screen({ title, subtitle, exit, onExit = goBack, toggle, actions, children }: ScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -39,7 +41,12 @@ export function Screen({ title, subtitle, exit, onExit = goBack, toggle, actions
           )}
           <Row fills wraps spreads style={styles.tight}>
             <Row wraps align="baseline" style={styles.titles}>
-              <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+              <Text
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={1.4}
+                style={isNarrow && styles.narrowTitle}
+              >
                 {title}
               </Text>
               {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
@@ -67,6 +74,7 @@ const useStyles = themedStyles(({ colors, pageShade }) => ({
   },
   headerWithExit: { paddingLeft: SPACE.xs },
   titles: { flexGrow: 1, flexBasis: 100, rowGap: 0 },
+  narrowTitle: { fontSize: 19 },
   inset: { marginRight: SPACE.sm },
   tight: { gap: 0 },
 }));

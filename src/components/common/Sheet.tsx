@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-interface SheetProps {
+interface SheetProps extends Pick<BottomSheetModalProps, 'footerComponent'> {
   title: string;
   /** Keeps a swipe or a tap outside from closing it, so that `onClose` can ask first. */
   isPinned?: boolean;
@@ -30,7 +31,7 @@ export const InSheet = createContext(false);
 const SLIDE = { duration: 220 };
 
 /** A bottom sheet, open for as long as it is mounted. Its children render outside the screen's contexts. */
-export function Sheet({ title, isPinned, onClose, children }: SheetProps) {
+export function Sheet({ title, isPinned, footerComponent, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -61,8 +62,12 @@ export function Sheet({ title, isPinned, onClose, children }: SheetProps) {
       backdropComponent={isPinned ? FixedBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      footerComponent={footerComponent}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        enableFooterMarginAdjustment={footerComponent !== undefined}
+      >
         <Column
           role="dialog"
           aria-label={title}

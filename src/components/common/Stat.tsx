@@ -11,10 +11,10 @@ interface StatProps {
 }
 
 /** A small label over one figure. */
-export function Stat(props: StatProps) {
-  const { label, value, tone, note } = props;
+export function Stat(props: StatProps & { isHalfWidth?: boolean }) {
+  const { label, value, tone, note, isHalfWidth } = props;
   return (
-    <View {...spokenAsOne(props)} style={styles.stat}>
+    <View {...spokenAsOne(props)} style={[styles.stat, isHalfWidth && styles.halfWidth]}>
       <Text variant="caption">{label}</Text>
       <Text variant="figure" tone={tone}>
         {value}
@@ -55,6 +55,7 @@ function spokenAsOne({ label, value, note }: StatProps) {
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
   stat: { flexGrow: 1, maxWidth: '100%' },
+  halfWidth: { minWidth: '45%' },
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   factLabel: { flexGrow: 1, flexBasis: 140 },
 });

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceRow, Toggle } from '@/components/common';
+import { Button, ChoiceRow } from '@/components/common';
 import { withoutLeg } from '@/validators/layout';
 import { withLeg } from '@/validators/round';
 import type { TradeValues } from '@/validators/tradeValues';
 import { FillInputs } from './FillInputs';
 import { useScope } from './FormScope';
 import { ExpiryInput } from './inputs';
-
-const SIDES = ['buy', 'sell'] as const;
-const KINDS = ['call', 'put', 'stock'] as const;
+import { LegToggles } from './LegToggles';
 
 /** Everything that one leg can have of its own. */
 export function LegOptions({ legId }: { legId: string }) {
@@ -22,20 +20,7 @@ export function LegOptions({ legId }: { legId: string }) {
 
   return (
     <>
-      <Toggle
-        label={t('form.side')}
-        options={SIDES}
-        value={leg.side}
-        nameOf={(side) => t(`trade.side.${side}`)}
-        onChange={(side) => set(`${name}.side`, side)}
-      />
-      <Toggle
-        label={t('form.kind')}
-        options={KINDS}
-        value={leg.kind}
-        nameOf={(kind) => t(`trade.kindTitle.${kind}`)}
-        onChange={(kind) => set(`${name}.kind`, kind)}
-      />
+      <LegToggles leg={leg} onChange={(property, value) => set(`${name}.${property}`, value)} />
       {leg.kind !== 'stock' && (
         <ExpiryInput name={`${name}.expiry`} label={t('form.expiry')} otherwise={t('form.asOthers')} />
       )}

@@ -5,7 +5,7 @@ import type { DayRange } from '@domain/time/periods';
 import type { Entry } from '@domain/trades/entry';
 import type { Strategy } from '@domain/trades/schema';
 import { PnlBars } from '@/components/charts/PnlBars';
-import { Card, ListRow, Pnl, ShortList } from '@/components/common';
+import { Card, ListRow, Pnl, ShortList, Text } from '@/components/common';
 import { useJournal } from '@/hooks/useJournal';
 import { useTradeWords } from '@/hooks/useTradeWords';
 import { openGroup } from '@/lib/navigation';
@@ -23,6 +23,7 @@ export function Breakdown({ dimension, range, entries }: BreakdownProps) {
   const groupName = useGroupName();
   const zone = useJournal((snapshot) => snapshot.zone);
   const groups = useMemo(() => breakdownBy(dimension, entries, zone), [dimension, entries, zone]);
+  const getStrategyCode = (key: string) => t(`insights.strategyCode.${key as Strategy}`);
 
   return (
     <Card isList>
@@ -30,7 +31,7 @@ export function Breakdown({ dimension, range, entries }: BreakdownProps) {
         <PnlBars
           bars={groups.map(({ key, overview }) => ({
             name: groupName(dimension, key),
-            code: t(`insights.strategyCode.${key as Strategy}`),
+            code: getStrategyCode(key),
             amount: overview.netPnl,
           }))}
         />
@@ -43,6 +44,13 @@ export function Breakdown({ dimension, range, entries }: BreakdownProps) {
           <ListRow
             key={key}
             title={groupName(dimension, key)}
+            mark={
+              dimension === 'strategy' && (
+                <Text variant="tiny" tone="muted" style={{ flexShrink: 0 }}>
+                  {getStrategyCode(key)}
+                </Text>
+              )
+            }
             caption={words.record(overview)}
             value={<Pnl amount={overview.netPnl} />}
             onPress={() => openGroup(range, dimension, key)}

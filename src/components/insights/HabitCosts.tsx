@@ -24,6 +24,7 @@ export function HabitCosts({ range, entries }: { range: DayRange; entries: reado
         {seen.map(({ habit, entries: { length: count }, netPnl, comparison }) => (
           <ListRow
             key={habit}
+            hasLongCaption
             title={t(`habits.${habit}.name`)}
             caption={dotted(
               t('common.tradeCount', { count }),

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { FILTER_OUTCOMES } from '@domain/insights/filter';
 import { tagsOf } from '@domain/insights/recents';
 import { STRATEGIES } from '@domain/trades/schema';
-import { Button, Chip, Chips, Column, Field, Row, Sheet, ShortList, Text } from '@/components/common';
-import { useEntries, useFilteredEntries } from '@/hooks/useJournal';
+import { Chip, Chips, Column, Field, Row, Sheet, ShortList, Text } from '@/components/common';
+import { useEntries } from '@/hooks/useJournal';
 import { toggled } from '@/lib/lists';
-import { changeFilter, clearFilter, useFilterStore } from '@/stores/filterStore';
+import { changeFilter, useFilterStore } from '@/stores/filterStore';
 import { DateFilter } from './DateFilter';
+import { FilterFooter } from './FilterFooter';
 
 interface ChoicesProps<T> {
   title: string;
@@ -21,17 +22,16 @@ interface ChoicesProps<T> {
 export function FilterSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('journal.filters')} onClose={onClose}>
-      <FilterFields onClose={onClose} />
+    <Sheet title={t('journal.filters')} footerComponent={FilterFooter} onClose={onClose}>
+      <FilterFields />
     </Sheet>
   );
 }
 
-function FilterFields({ onClose }: { onClose(): void }) {
+function FilterFields() {
   const { t } = useTranslation();
   const filter = useFilterStore();
   const entries = useEntries();
-  const count = useFilteredEntries().length;
   const knownTags = useMemo(() => tagsOf(entries), [entries]);
 
   return (
@@ -76,14 +76,6 @@ function FilterFields({ onClose }: { onClose(): void }) {
           onChange={(tags) => changeFilter({ tags })}
         />
       )}
-      <Row wraps align="stretch">
-        <Button grows look="outlined" label={t('journal.clear')} onPress={clearFilter} />
-        <Button
-          grows
-          label={t('journal.show', { trades: t('common.tradeCount', { count }) })}
-          onPress={onClose}
-        />
-      </Row>
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { DayRange } from '@domain/time/periods';
 import { ListRow, Pnl } from '@/components/common';
 import { usePeriod } from '@/hooks/useJournal';
 import { useTradeWords } from '@/hooks/useTradeWords';
-import { formatPeriod } from '@/lib/dates';
+import { formatPeriodWithoutYear } from '@/lib/dates';
 import { openReview } from '@/lib/navigation';
 
 export function PeriodRow({ period, range }: { period: Review['period']; range: DayRange }) {
@@ -16,7 +16,7 @@ export function PeriodRow({ period, range }: { period: Review['period']; range: 
     <ListRow
       icon="calendar_month"
       tone={hasTrades ? 'primary' : 'muted'}
-      title={formatPeriod(period, range)}
+      title={formatPeriodWithoutYear(period, range)}
       caption={hasTrades ? words.record(overview) : t('reviews.none')}
       value={hasTrades && <Pnl amount={overview.netPnl} />}
       onPress={() => openReview(period, range.from)}

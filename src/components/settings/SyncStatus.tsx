@@ -12,11 +12,11 @@ import {
   Sheet,
   Text,
 } from '@/components/common';
-import { useSync } from '@/hooks/useSync';
+import { useSync, useSyncNow } from '@/hooks/useSync';
 import { formatInstant } from '@/lib/dates';
 import { formatFixed } from '@/lib/numbers';
 
-const LOOKS = {
+const PHASE_STYLES = {
   idle: { icon: 'cloud_done', tone: 'gain' },
   syncing: { icon: 'sync', tone: 'primary' },
   offline: { icon: 'cloud_off', tone: 'caution' },
@@ -25,15 +25,16 @@ const LOOKS = {
 
 export function SyncStatus() {
   const { t } = useTranslation();
-  const { standing, phase, lastSyncedAt, pendingCount, syncNow } = useSync();
-  const { icon, tone } = LOOKS[standing];
+  const { displayPhase, lastSyncedAt, pendingCount } = useSync();
+  const syncNow = useSyncNow();
+  const { icon, tone } = PHASE_STYLES[displayPhase];
   return (
     <>
       <Row gap="md">
         <RoundIcon name={icon} tone={tone} />
         <Column fills>
-          <Text variant="strong">{t(`sync.${standing}.title`)}</Text>
-          <Text variant="caption">{t(`sync.${standing}.body`)}</Text>
+          <Text variant="strong">{t(`sync.${displayPhase}.title`)}</Text>
+          <Text variant="caption">{t(`sync.${displayPhase}.body`)}</Text>
         </Column>
       </Row>
       <Fact label={t('sync.last')} value={lastSyncedAt ? formatInstant(lastSyncedAt) : t('sync.never')} />
@@ -42,8 +43,8 @@ export function SyncStatus() {
         look="outlined"
         icon="sync"
         label={t('sync.now')}
-        isBusy={phase === 'syncing'}
-        onPress={syncNow}
+        isBusy={syncNow.isPending}
+        onPress={syncNow.mutate}
       />
     </>
   );
@@ -52,15 +53,15 @@ export function SyncStatus() {
 /** The sync's state as an icon in a header, which opens the details. */
 export function SyncButton() {
   const { t } = useTranslation();
-  const { standing } = useSync();
+  const { displayPhase } = useSync();
   const [isOpen, setOpen] = useState(false);
-  const { icon, tone } = LOOKS[standing];
+  const { icon, tone } = PHASE_STYLES[displayPhase];
   return (
     <>
       <IconButton
         icon={icon}
-        tone={standing === 'idle' ? 'muted' : tone}
-        label={t(`sync.${standing}.title`)}
+        tone={displayPhase === 'idle' ? 'muted' : tone}
+        label={t(`sync.${displayPhase}.title`)}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

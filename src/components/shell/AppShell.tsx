@@ -13,8 +13,7 @@ import { useOverlayStore } from '@/stores/overlayStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { FONT_FILES, useTheme } from '@/theme';
 import { Dialog } from './Dialog';
-import { Reward } from './Reward';
-import { Toast } from './Toast';
+import { Notifications } from './Notifications';
 
 /** What surrounds every screen. The splash stays until the fonts and the user's theme are known. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -46,10 +45,9 @@ export function AppShell({ children }: { children: ReactNode }) {
                 children
               )}
             </ThemeProvider>
-            <Toast />
+            <Notifications />
           </Column>
         </BottomSheetModalProvider>
-        <Reward />
         <Dialog />
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,20 +1,18 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text } from '@/components/common';
 import { dotted } from '@/lib/lists';
 import { useOverlayStore } from '@/stores/overlayStore';
 import { ROUND, SPACE, themedStyles, tint } from '@/theme';
 
-const SHOWN_MS = 2200;
+const DURATION_MS = 2200;
 
 /** A pill for XP just earned. Reanimated leaves its entrance out when the phone asks for reduced motion. */
 export function Reward() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const reward = useOverlayStore((overlays) => overlays.reward);
   const message =
     reward && dotted(t('common.xpGain', reward), reward.level !== null && t('common.levelReached', reward));
@@ -22,32 +20,25 @@ export function Reward() {
   useEffect(() => {
     if (!reward || !message) return;
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => useOverlayStore.setState({ reward: null }), SHOWN_MS);
+    const timer = setTimeout(() => useOverlayStore.setState({ reward: null }), DURATION_MS);
     return () => clearTimeout(timer);
   }, [reward, message]);
 
   if (!reward) return null;
   return (
-    <View style={[styles.place, { top: top + SPACE.md }]}>
-      <Animated.View role="status" entering={FadeInUp} style={styles.pill}>
-        <Icon name={reward.level === null ? 'bolt' : 'military_tech'} size={20} tone="onPrimary" />
-        <Text variant="strong" tone="onPrimary">
-          {message}
-        </Text>
-      </Animated.View>
-    </View>
+    <Animated.View role="status" entering={FadeInUp} style={styles.pill}>
+      <Icon name={reward.level === null ? 'bolt' : 'military_tech'} size={20} tone="onPrimary" />
+      <Text variant="strong" tone="onPrimary">
+        {message}
+      </Text>
+    </Animated.View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  place: {
-    position: 'absolute',
-    left: SPACE.lg,
-    right: SPACE.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   pill: {
+    alignSelf: 'center',
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

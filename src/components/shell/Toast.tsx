@@ -1,43 +1,38 @@
-import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, IconButton, Text } from '@/components/common';
 import { showToast, useOverlayStore } from '@/stores/overlayStore';
 import { SPACE, themedStyles, tint } from '@/theme';
 
-const SHOWN_MS = 10_000;
-const ABOVE_TAB_BAR = 96;
+const DURATION_MS = 10_000;
 
 export function Toast() {
   const { t } = useTranslation();
   const styles = useStyles();
   const toast = useOverlayStore((overlays) => overlays.toast);
-  const isOverTabs = useSegments()[0] === '(tabs)';
-  const bottom = useSafeAreaInsets().bottom + (isOverTabs ? ABOVE_TAB_BAR : SPACE.lg);
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => showToast(null), SHOWN_MS);
+    const timer = setTimeout(() => showToast(null), DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;
 
-  function act() {
+  function runAction() {
     showToast(null);
     action?.onPress();
   }
 
   return (
-    <View role={isError ? 'alert' : 'status'} style={[styles.toast, { bottom }]}>
+    <View role={isError ? 'alert' : 'status'} style={styles.toast}>
       <Column fills>
         <Text tone={isError ? 'loss' : 'text'}>{message}</Text>
       </Column>
-      {action && <Button look="plain" label={action.label} onPress={act} />}
+      {action && <Button look="plain" label={action.label} onPress={runAction} />}
       <IconButton icon="close" label={t('common.dismiss')} onPress={() => showToast(null)} />
     </View>
   );
@@ -45,9 +40,6 @@ export function Toast() {
 
 const useStyles = themedStyles(({ colors, radius }) => ({
   toast: {
-    position: 'absolute',
-    left: SPACE.lg,
-    right: SPACE.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

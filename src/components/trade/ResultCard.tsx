@@ -5,6 +5,8 @@ import { timeBetween } from '@domain/options/story';
 import type { Entry } from '@domain/trades/entry';
 import { firstLegs, netPosition, plannedRisk, rMultiple } from '@domain/trades/netPrice';
 import { Card, Column, Pnl, Row, Stat, Stats, Text } from '@/components/common';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useMoney } from '@/hooks/useMoney';
 import { useTradeWords } from '@/hooks/useTradeWords';
 import { dotted } from '@/lib/lists';
 import { formatPrice, formatR } from '@/lib/numbers';
@@ -17,39 +19,53 @@ export function ResultCard({ entry: { trade, result } }: { entry: Entry }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const money = useMoney();
   const words = useTradeWords();
   const now = useClockStore((clock) => clock.now);
 
   const { entry, exit } = netPosition(trade);
   const { reason } = plannedRisk(trade);
   const isShares = firstLegs(trade.legs).every(({ kind }) => kind === 'stock');
-  const price = (paid: Units | null) =>
+  const formatAverage = (paid: Units | null) =>
     isShares && paid !== null ? formatPrice(abs(paid)) : words.netPrice(paid);
+  const hasStop = reason !== 'noStop';
+  const hasTwoColumns = useIsNarrow() && hasStop;
+  const label = t(`detail.realized.${result.status}`);
+  const status = dotted(
+    t(`trade.status.${result.status}`),
+    result.outcome && t(`trade.outcome.${result.outcome}`),
+  );
   const tone = STATUS_TONES[result.outcome ?? 'open'];
 
   return (
     <Card>
-      <Column>
+      <Column accessible role="group" aria-label={`${label}: ${money.pnl(result.pnl)}, ${status}`}>
         <Row spreads wraps>
-          <Text variant="overline">{t(`detail.realized.${result.status}`)}</Text>
+          <Text variant="overline">{label}</Text>
           <View style={[styles.badge, { borderColor: colors[tone] }]}>
             <Text variant="label" tone={tone}>
-              {dotted(
-                t(`trade.status.${result.status}`),
-                result.outcome && t(`trade.outcome.${result.outcome}`),
-              )}
+              {status}
             </Text>
           </View>
         </Row>
         <Pnl variant="display" amount={result.pnl} />
       </Column>
       <Stats>
-        <Stat label={t('detail.averageEntry')} value={price(entry)} />
-        <Stat label={t('detail.averageExit')} value={price(exit === null ? null : -exit)} />
-        {reason !== 'noStop' && (
-          <Stat label={t('detail.rMultiple')} value={formatR(rMultiple(trade, result.pnl))} />
+        <Stat isHalfWidth={hasTwoColumns} label={t('detail.averageEntry')} value={formatAverage(entry)} />
+        <Stat
+          isHalfWidth={hasTwoColumns}
+          label={t('detail.averageExit')}
+          value={formatAverage(exit === null ? null : -exit)}
+        />
+        {hasStop && (
+          <Stat
+            isHalfWidth={hasTwoColumns}
+            label={t('detail.rMultiple')}
+            value={formatR(rMultiple(trade, result.pnl))}
+          />
         )}
         <Stat
+          isHalfWidth={hasTwoColumns}
           label={t('detail.held')}
           value={words.span(timeBetween(result.opened, result.closed ?? { executedAt: now.toISOString() }))}
         />

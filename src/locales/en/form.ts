@@ -94,6 +94,7 @@ export const actions = {
   direction: 'Entry or exit',
   open: { title: 'Add execution', done: 'Execution added' },
   close: { title: 'Close position', done: 'Exit saved' },
+  addLeg: { title: 'Add leg', done: 'Leg added' },
   roll: {
     title: 'Roll',
     done: 'Roll saved',

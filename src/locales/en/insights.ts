@@ -15,7 +15,7 @@ export const reviews = {
 
 export const insights = {
   title: 'Insights',
-  pitch: 'Your curve, statistics and what your habits cost',
+  pitch: 'Statistics and what your habits cost',
   span: { month: 'Month', quarter: 'Quarter', year: 'Year', all: 'All time' },
   curve: 'Equity curve',
   wins: 'Wins',
