@@ -26,14 +26,19 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: NIGHT,
     },
-    // The template and expo-file-system ask for these; the system picker and share sheet need none of them.
+    // The template and libraries declare these for features that the app doesn't use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
+    // The app is English only, and Android would otherwise mirror it on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NIGHT }],
