@@ -4,17 +4,14 @@ import { readConfig } from '@/native/config';
 import { startCrashReports } from '@/native/crashReports';
 import { DatePicker } from '@/native/DatePicker';
 import { files } from '@/native/files';
+import { deleteCachedFilesOnSignOut, syncSystemAppearance } from '@/native/subscriptions';
 import { vault } from '@/native/vault';
 import { startApp } from '@/start';
 
 const { bugsnagKey, ...config } = readConfig();
 
 probeOwnServer(config.apiUrl);
-startApp({
-  config,
-  storage: AsyncStorage,
-  vault,
-  files,
-  DatePicker,
-  crashes: startCrashReports(bugsnagKey, config),
-});
+const crashes = startCrashReports(bugsnagKey, config);
+syncSystemAppearance();
+deleteCachedFilesOnSignOut(crashes);
+startApp({ config, storage: AsyncStorage, vault, files, DatePicker, crashes });

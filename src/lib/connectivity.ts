@@ -1,33 +1,28 @@
 import NetInfo from '@react-native-community/netinfo';
+import { createStore } from 'zustand/vanilla';
 import type { Connectivity } from '@/sync/types';
 
-/** Call before anything listens to NetInfo, Bugsnag included: by default it probes a third party's address. */
+const isOnlineStore = createStore(() => true);
+
+/** Call before anything subscribes to NetInfo, Bugsnag included: its default probe URL is a third party's. */
 export function probeOwnServer(apiUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    // Any answer shows a connection; a server in trouble is for the sync's backoff to handle.
-    reachabilityTest: () => Promise.resolve(true),
     useNativeReachability: false,
+    // Any HTTP status proves a connection; the sync's backoff handles server errors.
+    async reachabilityTest() {
+      // Android's own `isInternetReachable: false` reaches listeners despite `useNativeReachability`, and NetInfo
+      // emits no event for a probe whose result is unchanged, so a successful probe has to set the state itself.
+      isOnlineStore.setState(true);
+      return true;
+    },
   });
 }
 
 export function watchConnectivity(): Connectivity {
-  const listeners = new Set<() => void>();
-  let isOnline = true;
-
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Both start as null, which only means that they haven't been found out yet.
-    const next = isConnected !== false && isInternetReachable !== false;
-    if (next === isOnline) return;
-    isOnline = next;
-    for (const listener of listeners) listener();
+    // Both fields are null until they are known.
+    isOnlineStore.setState(isConnected !== false && isInternetReachable !== false);
   });
-
-  return {
-    isOnline: () => isOnline,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { isOnline: isOnlineStore.getState, subscribe: isOnlineStore.subscribe };
 }

@@ -4,7 +4,10 @@ import { z } from 'zod';
 import type { AppConfig } from '@/lib/ports';
 
 const extraSchema = z.object({
-  apiUrl: z.url('This build has no server address: set TICKQUILL_API_URL and build it again'),
+  apiUrl: z.url({
+    protocol: /^https?$/,
+    error: 'TICKQUILL_API_URL must be an http or https URL at build time',
+  }),
   bugsnagKey: z.string().optional(),
 });
 

@@ -1,11 +1,9 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
 import { HOUR_MS } from '@domain/time/zone';
 import type { AppConfig, CrashReporter } from '@/lib/ports';
+import { redactEvent } from './redactEvent';
 
-/** The app words these itself. Any other message may quote a note, a ticker or an address. */
-const OWN_ERRORS = ['ApiError', 'StorageError'];
-
-/** Starts Bugsnag, which also catches unhandled errors. Without a key nothing is reported. */
+/** Starts Bugsnag, which also catches unhandled errors and rejections. Without `apiKey` it never starts. */
 export function startCrashReports(apiKey: string | undefined, { version, build }: AppConfig): CrashReporter {
   if (!apiKey) return { report: () => undefined };
 
@@ -16,20 +14,13 @@ export function startCrashReports(apiKey: string | undefined, { version, build }
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     logger: null,
-    onError: anonymize,
+    // The rate limiter runs first because it reads the message that `redactEvent` removes.
+    onError: [createRateLimiter(), redactEvent],
   });
-  const silences = new Map<string, { until: number; length: number }>();
 
   return {
     report(thrown, during) {
-      const error = thrown instanceof Error ? thrown : new Error('Something other than an error was thrown');
-      // A fault that goes on is reported again after 1, 2, 4, … hours.
-      const fault = `${during} ${error.message}`;
-      const silence = silences.get(fault);
-      if (silence && Date.now() < silence.until) return;
-      const length = silence ? silence.length * 2 : HOUR_MS;
-      silences.set(fault, { until: Date.now() + length, length });
-
+      const error = thrown instanceof Error ? thrown : new Error('The thrown value is not an Error');
       client.notify(error, (event) => {
         event.context = during;
         event.severity = during === 'sync' ? 'warning' : 'error';
@@ -38,24 +29,14 @@ export function startCrashReports(apiKey: string | undefined, { version, build }
   };
 }
 
-function anonymize(event: Event): void {
-  event.setUser(undefined);
-  delete event.device.id;
-  // Bugsnag otherwise records the address that the report came from.
-  event.request = { clientIp: '[REDACTED]' };
-  // Where the client files a thrown value that is no Error.
-  for (const section of [
-    'notify()',
-    'ErrorUtils globalHandler',
-    'promise rejection tracking',
-    'error cause',
-  ]) {
-    event.clearMetadata(section);
-  }
-  for (const error of event.errors) {
-    if (OWN_ERRORS.includes(error.errorClass)) continue;
-    // A stack starts with the message, whose lines the parser can mistake for frames.
-    error.stacktrace = error.stacktrace.filter(({ file }) => !error.errorMessage.includes(file));
-    error.errorMessage = '';
-  }
+/** Returns an `onError` callback that passes a repeated error only after 1, 2, 4, … hours. */
+function createRateLimiter(): (event: Event) => boolean {
+  const lastReports = new Map<string, { sentAtMs: number; intervalMs: number }>();
+  return ({ errors }) => {
+    const key = errors.map(({ errorClass, errorMessage }) => `${errorClass}: ${errorMessage}`).join('\n');
+    const last = lastReports.get(key);
+    if (last && Date.now() - last.sentAtMs < last.intervalMs) return false;
+    lastReports.set(key, { sentAtMs: Date.now(), intervalMs: last ? last.intervalMs * 2 : HOUR_MS });
+    return true;
+  };
 }
