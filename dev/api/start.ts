@@ -53,7 +53,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     policy: DEV_POLICY,
     logger: createLogger(quiet ? 'error' : 'warn'),
     mailer: inbox,
-    ai: realModel() ?? standInAi,
+    ai: createConfiguredModel() ?? standInAi,
     clock: () => new Date(),
   });
 
@@ -75,9 +75,10 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
   };
 }
 
-function realModel(): AiModel | null {
-  const { AI_BASE_URL: baseUrl, AI_MODEL: model, AI_API_KEY: apiKey } = process.env;
+function createConfiguredModel(): AiModel | null {
+  const baseUrl = process.env.AI_BASE_URL;
+  const model = process.env.AI_MODEL;
   if (!baseUrl) return null;
   if (!model) throw new Error('AI_BASE_URL is set, so set AI_MODEL too, or unset it to use the stand-in.');
-  return createChatModel({ baseUrl, model, apiKey: apiKey || undefined });
+  return createChatModel({ baseUrl, model, apiKey: process.env.AI_API_KEY || undefined });
 }
