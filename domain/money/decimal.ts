@@ -23,9 +23,11 @@ export function toAmount(text: string): Amount {
   return readScaled(text, AMOUNT_DECIMALS);
 }
 
-/** The shortest exact spelling, as stored and sent: `1.5`, never `1.50`. */
+/** Formats `value` in its shortest exact form, as stored and sent: `1.5`, never `1.50`. */
 export function unitsText(value: Units): string {
-  return writeScaled(value, UNIT_DECIMALS);
+  // A double prints up to 15 significant digits exactly, and without an exponent from 10^-6.
+  const fitsDouble = value >= 100n && value < 1_000_000_000_000_000n;
+  return fitsDouble ? String(Number(value) / 1e8) : writeScaled(value, UNIT_DECIMALS);
 }
 
 export function amountText(value: Amount): string {

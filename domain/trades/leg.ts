@@ -13,9 +13,11 @@ export interface LegResult {
   opened: Units;
   openedCash: Amount;
   closedCash: Amount;
+  /** The leg's executions in the order in which they were applied. */
+  executions: readonly Execution[];
 }
 
-/** Runs a leg at average cost, so that a later purchase never rewrites a banked gain. */
+/** Applies the executions of `leg` at running average cost, so a later open never changes realized P&L. */
 export function runLeg(leg: Leg): LegResult {
   let held = 0n;
   let heldCash = 0n;
@@ -25,8 +27,11 @@ export function runLeg(leg: Leg): LegResult {
   let closedCash = 0n;
   let feeUnits = 0n;
   const multiplier = BigInt(leg.multiplier);
+  const executions = inRunOrder(leg.executions);
 
-  for (const execution of inRunOrder(leg.executions)) {
+  // Hot path: without a JIT, `for…of` allocates an iterator result for each execution.
+  for (let index = 0; index < executions.length; index += 1) {
+    const execution = executions[index] as Execution;
     const quantity = toUnits(execution.quantity);
     const cash = quantity * toUnits(execution.price) * multiplier;
     feeUnits += toUnits(execution.fees);
@@ -44,9 +49,9 @@ export function runLeg(leg: Leg): LegResult {
   }
 
   const fees = feeUnits * ONE;
-  const rise = closedCash - (openedCash - heldCash);
-  const pnl = (leg.side === 'buy' ? rise : -rise) - fees;
-  return { pnl, fees, held, heldCash, peak, opened, openedCash, closedCash };
+  const valueChange = closedCash - (openedCash - heldCash);
+  const pnl = (leg.side === 'buy' ? valueChange : -valueChange) - fees;
+  return { pnl, fees, held, heldCash, peak, opened, openedCash, closedCash, executions };
 }
 
 /** Time order. Ties keep their stored order; an open moves ahead only to avoid an over-close. */
@@ -93,10 +98,11 @@ export function byTime(a: Pick<Execution, 'executedAt'>, b: Pick<Execution, 'exe
 }
 
 function isStrictlyInTimeOrder(executions: readonly Execution[]): boolean {
-  let previous = '';
-  for (const { executedAt } of executions) {
-    if (executedAt <= previous) return false;
-    previous = executedAt;
+  let previousTime = '';
+  for (let index = 0; index < executions.length; index += 1) {
+    const { executedAt } = executions[index] as Execution;
+    if (executedAt <= previousTime) return false;
+    previousTime = executedAt;
   }
   return true;
 }

@@ -3,7 +3,7 @@ import type { Day, Instant, Zone } from '../time/zone';
 import { runLeg } from './leg';
 import type { Execution, Trade } from './schema';
 
-export type Outcome = 'win' | 'loss' | 'breakeven';
+type Outcome = 'win' | 'loss' | 'breakeven';
 
 /** When something happened. With a `tradeDate`, only the date is known. */
 export type Moment = Pick<Execution, 'executedAt' | 'tradeDate'>;
@@ -33,38 +33,31 @@ const BREAKEVEN_DIVISOR = 200n;
 export function evaluateTrade({ legs }: Pick<Trade, 'legs'>): TradeResult {
   let pnl = 0n;
   let fees = 0n;
-  let bought = 0n;
-  let sold = 0n;
+  let openingDebit = 0n;
+  let openingCredit = 0n;
   let isClosed = true;
-  let first: Execution | undefined;
-  let last: Execution | undefined;
+  let opened: Execution | undefined;
+  let closed: Execution | undefined;
 
   for (const leg of legs) {
     const run = runLeg(leg);
     pnl += run.pnl;
     fees += run.fees;
-    if (leg.side === 'buy') bought += run.openedCash;
-    else sold += run.openedCash;
+    if (leg.side === 'buy') openingDebit += run.openedCash;
+    else openingCredit += run.openedCash;
     if (run.held !== 0n) isClosed = false;
-    for (const execution of leg.executions) {
-      if (!first || execution.executedAt < first.executedAt) first = execution;
-      if (!last || execution.executedAt > last.executedAt) last = execution;
-    }
+    const first = run.executions[0];
+    const last = run.executions[run.executions.length - 1];
+    if (!first || !last) continue;
+    if (!opened || first.executedAt < opened.executedAt) opened = first;
+    if (!closed || last.executedAt > closed.executedAt) closed = last;
   }
-  if (!first || !last) throw new RangeError('A trade has at least one execution');
+  if (!opened || !closed) throw new RangeError('legs must hold at least one execution');
 
-  const costBasis = bought === sold ? bought + sold : abs(bought - sold);
+  const costBasis = abs(openingDebit - openingCredit) || openingDebit + openingCredit;
   return isClosed
-    ? {
-        status: 'closed',
-        outcome: outcomeOf(pnl, costBasis),
-        pnl,
-        fees,
-        costBasis,
-        opened: first,
-        closed: last,
-      }
-    : { status: 'open', outcome: null, pnl, fees, costBasis, opened: first, closed: null };
+    ? { status: 'closed', outcome: outcomeOf(pnl, costBasis), pnl, fees, costBasis, opened, closed }
+    : { status: 'open', outcome: null, pnl, fees, costBasis, opened, closed: null };
 }
 
 export function derivedFields(trade: Pick<Trade, 'legs'>): DerivedFields {
