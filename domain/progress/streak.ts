@@ -1,4 +1,4 @@
-import { daysBetween } from '../time/days';
+import { daysBetween, shiftDay } from '../time/days';
 import type { Day } from '../time/zone';
 
 export interface Streaks {
@@ -8,17 +8,19 @@ export interface Streaks {
 
 export const STREAK_BONUS_DAYS = 7;
 
-/** From the local dates on which something was saved. A streak lives until a whole day is missed. */
+/** Computes streaks from the local dates of saves. The current streak ends once a whole day is missed. */
 export function streaksOf(journalDays: Iterable<Day>, today: Day): Streaks {
+  const yesterday = shiftDay(today, -1);
+  // After a move to a time zone further west, the latest save can be dated tomorrow.
+  const tomorrow = shiftDay(today, 1);
   const streaks = { current: 0, longest: 0 };
-  let run = 0;
-  let previous: Day | undefined;
+  let runLength = 0;
+  let previousDay: Day | undefined;
   for (const day of [...new Set(journalDays)].sort()) {
-    run = previous && daysBetween(previous, day) === 1 ? run + 1 : 1;
-    previous = day;
-    streaks.longest = Math.max(streaks.longest, run);
-    // Tomorrow counts as well: it is already stamped for someone who has just flown west.
-    if (Math.abs(daysBetween(day, today)) <= 1) streaks.current = run;
+    runLength = previousDay && daysBetween(previousDay, day) === 1 ? runLength + 1 : 1;
+    previousDay = day;
+    streaks.longest = Math.max(streaks.longest, runLength);
+    if (day >= yesterday && day <= tomorrow) streaks.current = runLength;
   }
   return streaks;
 }
