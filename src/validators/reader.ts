@@ -9,7 +9,7 @@ import { DECIMAL_MARK } from '@/lib/numbers';
 /** Where a fault goes that belongs to no field on screen. */
 export const WHOLE_FORM = 'wholeForm';
 
-export interface Issue {
+interface Issue {
   field: string;
   message: string;
 }
