@@ -7,32 +7,34 @@ export interface Pace {
   part(from: number, to: number): Pace;
 }
 
-const WORK_MS = 40;
-const ITEMS_PER_CHECK = 100;
+/** The longest time that work may block the event loop. */
+const TIME_SLICE_MS = 40;
+const ITEMS_PER_CLOCK_CHECK = 100;
 
-export function createPace(onProgress?: (done: number) => void): Pace {
-  let restedAt = Date.now();
+export function createPace(onProgress?: (fraction: number) => void): Pace {
+  let lastYieldAt = Date.now();
 
-  function between(start: number, end: number): Pace {
-    const overall = (done: number) => start + (end - start) * done;
+  /** Creates the pace of a step that spans `start` to `end` of the overall progress. */
+  function createStep(start: number, end: number): Pace {
+    const toOverallFraction = (fraction: number) => start + (end - start) * fraction;
 
-    async function rest(done: number): Promise<void> {
-      if (Date.now() - restedAt < WORK_MS) return;
-      onProgress?.(overall(done));
-      await new Promise((resume) => setTimeout(resume, 0));
-      restedAt = Date.now();
+    async function yieldIfDue(fraction: number): Promise<void> {
+      if (Date.now() - lastYieldAt < TIME_SLICE_MS) return;
+      onProgress?.(toOverallFraction(fraction));
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      lastYieldAt = Date.now();
     }
 
     return {
-      rest,
-      part: (from, to) => between(overall(from), overall(to)),
-      async each(items, work) {
-        for (let first = 0; first < items.length; first += ITEMS_PER_CHECK) {
-          await rest(first / items.length);
-          items.slice(first, first + ITEMS_PER_CHECK).forEach((item, index) => work(item, first + index));
+      rest: yieldIfDue,
+      part: (from, to) => createStep(toOverallFraction(from), toOverallFraction(to)),
+      async each<T>(items: readonly T[], work: (item: T, index: number) => void) {
+        for (let index = 0; index < items.length; index++) {
+          if (index % ITEMS_PER_CLOCK_CHECK === 0) await yieldIfDue(index / items.length);
+          work(items[index] as T, index);
         }
       },
     };
   }
-  return between(0, 1);
+  return createStep(0, 1);
 }

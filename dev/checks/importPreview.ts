@@ -44,7 +44,7 @@ async function main(): Promise<void> {
   });
   if (outcome.kind === 'refusal')
     throw new Error(`${i18n.t('transfer.import.refusedTitle')}. ${refusalText(i18n.t, outcome.refusal)}`);
-  if (outcome.kind === 'question') throw new Error(questionText(outcome.question));
+  if (outcome.kind === 'question') throw new Error(formatQuestion(outcome.question));
 
   const preview = {
     trades: outcome.plan.added.map((trade) => ({
@@ -59,17 +59,17 @@ async function main(): Promise<void> {
   );
 }
 
-function questionText(question: Question): string {
+function formatQuestion(question: Question): string {
   const key = `transfer.import.question.${question.about}` as const;
   const lines = [i18n.t(`${key}.title`), i18n.t(`${key}.body`, { ...question })];
   if (question.about === 'columns') {
-    const fields = [...REQUIRED_FIELDS, 'side' as const].filter(
+    const missingFields = [...REQUIRED_FIELDS, 'side' as const].filter(
       (field) => question.suggested[field] === undefined,
     );
-    lines.push(i18n.t('transfer.import.question.columns.missing', { fields: fields.join(', ') }));
     lines.push(...question.columns.map(({ name, sample }, index) => `  ${index}: ${name} (${sample})`));
+    lines.push(i18n.t('transfer.import.question.columns.missing', { fields: missingFields.join(', ') }));
   }
-  return [...lines, `Answer with ${FLAGS[question.about]}`].join('\n');
+  return `${lines.join('\n')} Answer with ${FLAGS[question.about]}`;
 }
 
 main().catch((error: Error) => {

@@ -12,6 +12,7 @@ export type SkipReason =
   | 'corporateAction'
   | 'afterCorporateAction'
   | 'openedEarlier'
+  | 'afterMalformedRow'
   | 'repeat'
   | 'cancelled'
   | 'deleted'
@@ -21,6 +22,20 @@ export type SkipReason =
   | 'misaligned'
   | 'cashMismatch'
   | 'invalid';
+
+const MALFORMED_ROW_REASONS: readonly SkipReason[] = [
+  'unreadable',
+  'missing',
+  'misaligned',
+  'cashMismatch',
+  'future',
+  'invalid',
+];
+
+/** Whether the row was skipped for an error that the user can correct in the file. */
+export function isMalformed({ reason }: Pick<SkippedRow, 'reason'>): boolean {
+  return MALFORMED_ROW_REASONS.includes(reason);
+}
 
 export interface SkippedRow {
   /** Where the row starts in the file, from 1. */

@@ -7,16 +7,16 @@ import type { Instant } from '../../time/zone';
 import { instrumentOf, withLegs } from '../../trades/regroup';
 import type { Leg, Trade } from '../../trades/schema';
 import type { Broker, CorporateAction } from '../brokers/types';
-import type { Fill } from '../fills/fill';
+import { compareByTime, type Fill } from '../fills/fill';
 import { linkRows } from '../fills/link';
-import { createNamer } from '../fills/sourceKey';
+import { createSourceKeyAssigner } from '../fills/sourceKey';
 import type { ImportPlan, KnownTrade } from '../plan';
 import type { Statement } from '../read/statement';
 import { bookBatch } from './batch';
 import { effectiveMs, flagTouched } from './corporateActions';
 import type { Book, Draft, Run } from './draft';
 import { loadTrade, type KnownFill } from './journal';
-import { inBatches, oldestFirst } from './orders';
+import { sortOldestFirst, splitIntoBatches } from './orders';
 import { withinLimits } from './oversize';
 
 type Assembled = Pick<ImportPlan, 'added' | 'extended' | 'present'>;
@@ -29,11 +29,12 @@ export async function assembleTrades(
   pace: Pace,
 ): Promise<Assembled> {
   // A fill is named as its own row states it, before other rows can change it.
-  statement.fills = oldestFirst(statement.fills, broker);
-  await pace.part(0, 0.15).each(statement.fills, createNamer(broker.name));
+  statement.fills = sortOldestFirst(statement.fills, broker);
+  await pace.part(0, 0.15).each(statement.fills, createSourceKeyAssigner(broker.name));
   linkRows(statement);
 
-  const run: Run = { nowMs: now.getTime(), takenStems: new Set(), changed: [], skipped: statement.skipped };
+  const { skipped, unreadPurchases } = statement;
+  const run: Run = { nowMs: now.getTime(), takenStems: new Set(), changed: [], skipped, unreadPurchases };
   const bookOf = remembered((_ticker: string): Book => ({ positions: new Map(), run }));
   const known = new Map<string, KnownFill>();
   await pace
@@ -56,7 +57,7 @@ export async function assembleTrades(
   const added: Trade[] = [];
   const extended: Assembled['extended'] = [];
   const updatedAt = now.toISOString();
-  const drafts = run.changed.sort((a, b) => a.ms - b.ms);
+  const drafts = run.changed.sort(compareByTime);
   await pace.part(0.8, 1).each(drafts, (draft) => {
     withinLimits(draft.legs).forEach((legs, index) => {
       const before = index === 0 ? draft.before : null;
@@ -84,7 +85,7 @@ async function bookAll(
       flagTouched(next.action, bookOf(next.action.ticker));
   }
 
-  await pace.each(inBatches(fills), (batch) => {
+  await pace.each(splitIntoBatches(fills), (batch) => {
     if (waiting.length > 0) applyActionsUntil(batch[0].ms);
     bookBatch(batch, bookOf(batch[0].contract.ticker));
   });

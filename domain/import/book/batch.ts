@@ -6,34 +6,42 @@ import { joinedBy, rolledBy } from './belonging';
 import { flagRestruck } from './corporateActions';
 import { bookDeliveries } from './deliveries';
 import type { Book } from './draft';
-import { close, mayOpen, obstacleTo, open, type Closing } from './ledger';
-import { inOrders, inSpreads, type Fills } from './orders';
+import { close, mayCloseUnreadPurchase, mayOpen, obstacleTo, open, type Closing } from './ledger';
+import { inSpreads, splitIntoOrders, type Fills } from './orders';
 
-/** Books one ticker's fills of one moment, and lists what can't be booked among the skipped rows. */
+/** Books one ticker's fills of one instant, and adds those that cannot be booked to the skipped rows. */
 export function bookBatch(batch: Fills, book: Book): void {
-  const only = batch[0];
-  if (batch.length > 1 || only.event) {
-    bookTogether(batch, book);
-    return batch.forEach((fill) => accountFor(fill, book));
+  const first = batch[0];
+  if (batch.length === 1 && !first.event) {
+    bookSingleFill(first, book);
+    accountFor(first, book);
+    return;
   }
-  if (only.effect !== 'open') close(book, only);
-  if (only.left > 0n && mayOpen(book, only)) open(book, only, joinedBy(batch, book));
-  accountFor(only, book);
+  const tradingFills = batch.some(hasEvent) ? batch.filter(({ event }) => !event) : batch;
+  const orders = splitIntoOrders(tradingFills);
+  orders.forEach((order, index) => bookOrder(order, book, orders[index + 1]));
+  if (tradingFills !== batch) bookEvents(batch, book);
+  // Within a day or a second, a file may list a close before its open.
+  tradingFills.forEach((fill) => fill.left > 0n && bookSingleFill(fill, book));
+  batch.forEach((fill) => accountFor(fill, book));
 }
 
-function bookTogether(batch: Fills, book: Book): void {
-  const trading = batch.filter(({ event }) => !event);
-  inOrders(trading).forEach((order, index, orders) => bookOrder(order, book, orders[index + 1]));
+function hasEvent({ event }: Fill): boolean {
+  return event !== undefined;
+}
 
-  if (trading.length < batch.length) {
-    const ended: Closing[] = [];
-    const events = batch.filter(({ event }) => event && event !== 'roll');
-    for (const removal of events.filter(isRemoval)) close(book, removal, ended);
-    const deliveries = events.filter((fill) => !isRemoval(fill));
-    bookDeliveries(deliveries, ended, book);
-  }
-  // Within a day or a second, a file may list a close before its open.
-  trading.forEach((fill) => fill.left > 0n && bookOrder([fill], book));
+function bookSingleFill(fill: Fill, book: Book): void {
+  if (fill.effect !== 'open') close(book, fill);
+  if (fill.left > 0n && mayOpen(book, fill)) open(book, fill, joinedBy([fill], book));
+}
+
+/** Books expiries, assignments, exercises and settlements, then the shares that they deliver. */
+function bookEvents(batch: Fills, book: Book): void {
+  const closings: Closing[] = [];
+  const eventFills = batch.filter(({ event }) => event && event !== 'roll');
+  for (const removal of eventFills.filter(isRemoval)) close(book, removal, closings);
+  const deliveries = eventFills.filter((fill) => !isRemoval(fill));
+  bookDeliveries(deliveries, closings, book);
 }
 
 function bookOrder(order: readonly Fill[], book: Book, next?: readonly Fill[]): void {
@@ -66,15 +74,16 @@ function accountFor(fill: Fill, book: Book): void {
   if (lastExecution && (left > 0n || fill.isResumed))
     lastExecution.sourceKey = withRemark(lastExecution.sourceKey, 'left', left);
   if (left === 0n) return;
-  const row: SkippedRow = { line, reason: whyLeft(fill, book) };
+  const row: SkippedRow = { line, reason: getSkipReason(fill, book) };
   book.run.skipped.push(left < fill.quantity ? { ...row, quantity: unitsText(left) } : row);
 }
 
-function whyLeft(fill: Fill, book: Book): SkipReason {
+function getSkipReason(fill: Fill, book: Book): SkipReason {
   const obstacle = obstacleTo(book, fill);
   if (obstacle?.draft.standing === 'deleted') {
     obstacle.held -= min(obstacle.held, fill.left);
     return 'deleted';
   }
-  return obstacle || flagRestruck(fill, book) ? 'afterCorporateAction' : 'openedEarlier';
+  if (obstacle || flagRestruck(fill, book)) return 'afterCorporateAction';
+  return mayCloseUnreadPurchase(book, fill) ? 'afterMalformedRow' : 'openedEarlier';
 }

@@ -21,7 +21,7 @@ export function flagTouched(action: CorporateAction, book: Book): void {
  * Flags the options that a close would have matched but for its strike, where that looks divided by a split
  * or cut by a special dividend. Many files have no row for either. Tells whether there were any.
  */
-export function flagRestruck({ contract, side, ms, when }: Fill, book: Book): boolean {
+export function flagRestruck({ contract, side, ms, stamp }: Fill, book: Book): boolean {
   if (contract.kind === 'stock') return false;
   const strike = Number(contract.strike);
   const suspects = allPositions(book).filter(({ draft, leg, openedMs }) => {
@@ -30,7 +30,7 @@ export function flagRestruck({ contract, side, ms, when }: Fill, book: Book): bo
     const ratio = Number(leg.strike) / strike;
     return ratio > 1 && (draft.needsAttention || Number.isInteger(ratio) || !Number.isInteger(strike * 4));
   });
-  for (const position of suspects) flag(position, when.stamp, book);
+  for (const position of suspects) flag(position, stamp, book);
   return suspects.length > 0;
 }
 

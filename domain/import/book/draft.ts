@@ -1,6 +1,7 @@
 import type { Units } from '../../money/decimal';
 import type { Leg, Trade } from '../../trades/schema';
 import type { SkippedRow } from '../problems';
+import type { Statement } from '../read/statement';
 
 /** A trade while fills are being added to it. */
 export interface Draft {
@@ -38,6 +39,7 @@ export interface Run {
   /** Every trade that was started or changed. */
   changed: Draft[];
   skipped: SkippedRow[];
+  unreadPurchases: Statement['unreadPurchases'];
 }
 
 /** One ticker's open legs by contract name, oldest first. */

@@ -3,7 +3,7 @@ import { marketClose } from '../../time/zone';
 import type { Execution } from '../../trades/schema';
 import type { Fill } from '../fills/fill';
 import { markChanged, type Book, type Draft, type Position } from './draft';
-import { idStemFor, numberedId } from './ids';
+import { deriveIdStem, numberedId } from './ids';
 
 /** Adds all or part of a fill to a leg. Parts share the fill's fees, and the last takes the remainder. */
 export function writeExecution(
@@ -41,7 +41,7 @@ export function nextId(book: Book, draft: Draft, fill: Fill): string {
   if (!draft.idStem) {
     // A sale through zero can be the first fill of two trades, so its second part has a name of its own.
     let name = fill.left === fill.quantity ? fill.sourceKey : `${fill.sourceKey} ${fill.left}`;
-    while (book.run.takenStems.has((draft.idStem = idStemFor(name)))) name = draft.idStem;
+    while (book.run.takenStems.has((draft.idStem = deriveIdStem(name)))) name = draft.idStem;
     markChanged(book, draft);
   }
   return numberedId(draft.idStem, draft.idsUsed++);

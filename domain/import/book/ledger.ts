@@ -2,6 +2,7 @@ import { max, min, type Units } from '../../money/decimal';
 import { heldChange, inRunOrder } from '../../trades/leg';
 import { MULTIPLIERS, type Execution, type Leg } from '../../trades/schema';
 import type { Fill } from '../fills/fill';
+import { getContractKey } from '../read/symbols';
 import {
   addPosition,
   allPositions,
@@ -30,7 +31,7 @@ export function close(
 ): void {
   const { name, isAdjusted } = fill.contract;
   for (let wanted; (wanted = share ? fill.left - share.leave : fill.left) > 0n;) {
-    const position = nextToClose(book, fill, share?.first);
+    const position = findPositionToClose(book, fill, share?.first);
     if (!position) return;
     const { draft } = position;
     const quantity = min(wanted, closableAt(position, fill.ms));
@@ -79,7 +80,16 @@ export function positionIn(book: Book, draft: Draft, fill: Fill): Position | und
 /** Whether what a fill has left after closing is a new position rather than the end of an unseen one. */
 export function mayOpen(book: Book, fill: Fill): boolean {
   if (fill.effect === 'open' || fill.effect === 'close') return fill.effect === 'open';
-  return (fill.effect === 'either' || fill.left < fill.quantity) && !obstacleTo(book, fill);
+  return (
+    (fill.effect === 'either' || fill.left < fill.quantity) &&
+    !obstacleTo(book, fill) &&
+    !mayCloseUnreadPurchase(book, fill)
+  );
+}
+
+/** Whether `fill` sells a contract whose purchase could not be read. Opening it would invent a short position. */
+export function mayCloseUnreadPurchase({ run }: Book, { side, contract }: Fill): boolean {
+  return run.unreadPurchases.size > 0 && side === 'sell' && run.unreadPurchases.has(getContractKey(contract));
 }
 
 /** A position that the fill would have closed, were its trade not deleted or flagged. */
@@ -89,14 +99,20 @@ export function obstacleTo(book: Book, fill: Fill): Position | undefined {
     ?.find((position) => isLocked(position.draft, fill) && position.held > 0n && faces(fill, position));
 }
 
-function nextToClose(book: Book, fill: Fill, first: Draft | undefined): Position | undefined {
+/** Returns the oldest closable position: in `preferredDraft` first, then imported ones, then hand-logged ones. */
+function findPositionToClose(book: Book, fill: Fill, preferredDraft?: Draft): Position | undefined {
   const positions = book.positions.get(fill.contract.name);
   if (!positions) return undefined;
-  return (
-    (first && positions.find((position) => position.draft === first && mayClose(fill, position))) ??
-    positions.find((position) => position.draft.standing === 'own' && mayClose(fill, position)) ??
-    positions.find((position) => position.draft.standing === 'handLogged' && mayClose(fill, position))
-  );
+  let imported: Position | undefined;
+  let handLogged: Position | undefined;
+  for (const position of positions) {
+    if (!mayClose(fill, position)) continue;
+    if (position.draft === preferredDraft) return position;
+    if (position.draft.standing === 'own') imported ??= position;
+    else handLogged ??= position;
+    if (imported && !preferredDraft) break;
+  }
+  return imported ?? handLogged;
 }
 
 function mayClose(fill: Fill, position: Position): boolean {

@@ -3,43 +3,64 @@ import { sum, type Units } from '../../money/decimal';
 import { DAY_MS } from '../../time/zone';
 import type { Broker } from '../brokers/types';
 import { sharesIn } from '../fills/cash';
-import type { Fill } from '../fills/fill';
+import { compareByTime, type Fill } from '../fills/fill';
 
 export type Fills = [Fill, ...Fill[]];
 
-/** Within a day, a file that has only dates tells the order of its fills by nothing but their lines. */
-export function oldestFirst(fills: readonly Fill[], broker: Broker): Fill[] {
-  return (isNewestFirst(fills, broker) ? [...fills].reverse() : [...fills]).sort(byMs);
+/** Fills with the same `ms`, such as one day of a date-only file, are ordered by the direction of the file. */
+export function sortOldestFirst(fills: Fill[], { listsNewestFirst, hasSections }: Broker): Fill[] {
+  let ascendingCount = 0;
+  let descendingCount = 0;
+  let previousMs = fills[0]?.ms ?? 0;
+  for (const { ms } of fills) {
+    if (ms > previousMs) ascendingCount++;
+    else if (ms < previousMs) descendingCount++;
+    previousMs = ms;
+  }
+  const isNewestFirst = listsNewestFirst
+    ? descendingCount >= ascendingCount
+    : !hasSections && ascendingCount === 0 && descendingCount > 0;
+  if (isNewestFirst) return [...fills].reverse().sort(compareByTime);
+  return descendingCount > 0 ? [...fills].sort(compareByTime) : fills;
 }
 
-/** Cuts fills into those of one ticker and one moment or order. With only dates, a moment is a day. */
-export function inBatches(fills: readonly Fill[]): Fills[] {
+/** Groups time-ordered fills by ticker and by instant or order id. For date-only fills the instant is the day. */
+export function splitIntoBatches(fills: readonly Fill[]): Fills[] {
   const batches: Fills[] = [];
-  const latest = new Map<string, Fills>();
-  [...fills].sort(byMs).forEach((fill) => {
-    let batch = latest.get(fill.contract.ticker);
-    const last = batch?.[batch.length - 1];
-    const gap = last ? fill.ms - last.ms : Infinity;
-    if (gap === 0 || (fill.order && fill.order === last?.order && gap < DAY_MS / 2)) return batch?.push(fill);
-    batches.push((batch = [fill]));
-    return latest.set(fill.contract.ticker, batch);
-  });
+  const latestBatchByTicker = new Map<string, Fills>();
+  for (const fill of fills) {
+    const latestBatch = latestBatchByTicker.get(fill.contract.ticker);
+    if (latestBatch && continuesBatch(fill, latestBatch)) {
+      latestBatch.push(fill);
+    } else {
+      const batch: Fills = [fill];
+      batches.push(batch);
+      latestBatchByTicker.set(fill.contract.ticker, batch);
+    }
+  }
   return batches;
 }
 
-/** No order both buys and sells one contract, so a batch is cut wherever a contract changes sides. */
-export function inOrders(batch: readonly Fill[]): Fill[][] {
+function continuesBatch({ ms, order }: Fill, batch: Fills): boolean {
+  const previous = batch[batch.length - 1] ?? batch[0];
+  const gapMs = ms - previous.ms;
+  return gapMs === 0 || (order !== undefined && order === previous.order && gapMs < DAY_MS / 2);
+}
+
+/** No order both buys and sells one contract, so `batch` is split wherever a contract changes sides. */
+export function splitIntoOrders(batch: readonly Fill[]): (readonly Fill[])[] {
   const orders: Fill[][] = [];
-  const sides = new Map<string, Fill['side']>();
-  for (const fill of batch) {
-    if (orders.length === 0 || (sides.get(fill.contract.name) ?? fill.side) !== fill.side) {
-      orders.push([]);
-      sides.clear();
+  const sideByContract = new Map<string, Fill['side']>();
+  let startIndex = 0;
+  batch.forEach(({ contract, side }, index) => {
+    if ((sideByContract.get(contract.name) ?? side) !== side) {
+      orders.push(batch.slice(startIndex, index));
+      startIndex = index;
+      sideByContract.clear();
     }
-    orders[orders.length - 1]?.push(fill);
-    sides.set(fill.contract.name, fill.side);
-  }
-  return orders;
+    sideByContract.set(contract.name, side);
+  });
+  return startIndex === 0 ? [batch] : [...orders, batch.slice(startIndex)];
 }
 
 /** Whether nothing but their date links a batch's fills. */
@@ -88,15 +109,4 @@ function isBuyWrite(shares: Fills, calls: Fills): boolean {
     termsOf(calls) === 'sell call' &&
     quantityLeft(shares) === sharesIn(quantityLeft(calls), calls[0].contract)
   );
-}
-
-function isNewestFirst(fills: readonly Fill[], { listsNewestFirst, hasSections }: Broker): boolean {
-  const rises = (fill: Fill, index: number) => fill.ms < (fills[index + 1] ?? fill).ms;
-  const falls = (fill: Fill, index: number) => fill.ms > (fills[index + 1] ?? fill).ms;
-  if (listsNewestFirst) return fills.filter(falls).length >= fills.filter(rises).length;
-  return !hasSections && !fills.some(rises) && fills.some(falls);
-}
-
-function byMs(a: Fill, b: Fill): number {
-  return a.ms < b.ms ? -1 : a.ms > b.ms ? 1 : 0;
 }

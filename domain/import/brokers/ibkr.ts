@@ -19,22 +19,22 @@ export function readIbkrFill(row: Row): Reading {
   if (!row.isInDollars()) return 'otherCurrency';
 
   const codes = `${row.text('effect')};${row.text('codes')}`.toLowerCase().split(/\W+/);
-  const contract = row.contract();
+  const contract = row.getContract();
   const fees = -(row.number('commission') ?? 0n) - (row.number('fees') ?? 0n);
   return {
     is: 'fill',
-    when: row.when(),
+    when: row.getTime(),
     contract,
     action: {
       side: row.requiredNumber('quantity') < 0n || row.word('side') === 'sell' ? 'sell' : 'buy',
       effect: effectOf(codes),
       event: EVENT_CODES.find(([code]) => codes.includes(code))?.[1],
     },
-    quantity: row.quantity(contract),
-    price: row.price(),
+    quantity: row.getQuantity(contract),
+    price: row.getPrice(),
     fees,
     cash: cashOf(row, fees),
-    order: row.order(),
+    order: row.getOrderId(),
     isCancellation:
       codes.includes('ca') || row.word('type') === 'tradecancel' || row.word('side').endsWith('ca'),
   };
@@ -42,7 +42,7 @@ export function readIbkrFill(row: Row): Reading {
 
 /** The description starts with the ticker as it was: `NFLX(US64110L1061) SPLIT 10 FOR 1`. */
 export function readIbkrCorporateAction(row: Row): Reading {
-  return row.corporateAction({ symbol: /^([^(]+?)(\.OLD)?\s*\(/.exec(row.text('description'))?.[1] });
+  return row.getCorporateAction({ symbol: /^([^(]+?)(\.OLD)?\s*\(/.exec(row.text('description'))?.[1] });
 }
 
 function effectOf(codes: string[]): Action['effect'] {

@@ -69,5 +69,10 @@ function read(row: Row): Reading {
 /** This section repeats the trades' expiries and assignments, but alone holds a cash settlement's money. */
 function readExerciseReport(row: Row): Reading {
   if (row.word('type') !== 'cashsettlement') return row.text('type') ? 'repeat' : 'notATrade';
-  return { is: 'payout', when: row.when(), contract: row.contract(), cash: row.requiredNumber('gross') };
+  return {
+    is: 'payout',
+    when: row.getTime(),
+    contract: row.getContract(),
+    cash: row.requiredNumber('gross'),
+  };
 }

@@ -1,5 +1,6 @@
 import { ibkrActivity } from './ibkrActivity';
 import { ibkrFlex } from './ibkrFlex';
+import { ibkrHistory } from './ibkrHistory';
 import { robinhood } from './robinhood';
 import { schwab } from './schwab';
 import { spreadsheet } from './spreadsheet';
@@ -12,6 +13,7 @@ export const BROKERS: readonly Broker[] = [
   schwab,
   robinhood,
   ibkrActivity,
+  ibkrHistory,
   ibkrFlex,
   spreadsheet,
 ];

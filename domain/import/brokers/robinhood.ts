@@ -31,27 +31,32 @@ export const robinhood: Broker = {
 
 function read(row: Row): Reading {
   const code = row.word('side');
-  if (CORPORATE_ACTIONS.includes(code)) return row.corporateAction();
+  if (CORPORATE_ACTIONS.includes(code)) return row.getCorporateAction();
   if (code === 'cil') return 'corporateAction';
   if (TRANSFERS.includes(code) && row.text('quantity')) return 'transfer';
   if (code === 'occ')
-    return { is: 'payout', when: row.when(), contract: row.contract(), cash: row.requiredNumber('cash') };
+    return {
+      is: 'payout',
+      when: row.getTime(),
+      contract: row.getContract(),
+      cash: row.requiredNumber('cash'),
+    };
 
   const action = CANCELLATIONS.get(code) ?? actionNamed(code);
   if (!action) return row.text('price') && row.text('symbol') ? row.reject('side') : 'notATrade';
 
   const isOption = action.event !== undefined || /^[bs]t[oc]$/.test(code);
   const option = isOption ? OPTION_IN_DESCRIPTION.exec(row.text('description')) : undefined;
-  const contract = option === null ? row.reject('description') : row.contract(option?.[0]);
+  const contract = option === null ? row.reject('description') : row.getContract(option?.[0]);
   return {
     is: 'fill',
-    when: row.when(),
+    when: row.getTime(),
     contract,
     // A short sale has its own code, so a plain Sell never opens one.
     action: action === SELL ? SELL_TO_CLOSE : action,
     // An S follows the quantity of a long option that is removed.
-    quantity: row.quantity(contract, row.text('quantity').replace(/s$/i, '')),
-    price: action.event ? null : row.price(),
+    quantity: row.getQuantity(contract, row.text('quantity').replace(/s$/i, '')),
+    price: action.event ? null : row.getPrice(),
     fees: 0n,
     cash: row.number('cash'),
     isCancellation: CANCELLATIONS.has(code),

@@ -29,7 +29,7 @@ function read(row: Row): Reading {
   const word = row.word('side');
   // In "04/20/2026 as of 04/17/2026" the second date is the event's.
   const date = row.text('date').replace(/^.*as of\s*/i, '');
-  if (namesCorporateAction(word)) return row.corporateAction({ date });
+  if (namesCorporateAction(word)) return row.getCorporateAction({ date });
   if (word === 'cashinlieu') return 'corporateAction';
 
   const named = word === 'reinvestshares' ? BUY : actionNamed(word.replace(/^cancel/, ''));
@@ -39,15 +39,15 @@ function read(row: Row): Reading {
     return row.text('price') ? row.reject('side') : 'notATrade';
   }
 
-  const contract = row.contract();
-  if (named.event && contract.kind === 'stock') return row.corporateAction({ date });
+  const contract = row.getContract();
+  if (named.event && contract.kind === 'stock') return row.getCorporateAction({ date });
   return {
     is: 'fill',
-    when: row.when(date),
+    when: row.getTime(date),
     contract,
     action: sided(named, row),
-    quantity: row.quantity(contract),
-    price: named.event ? null : row.price(),
+    quantity: row.getQuantity(contract),
+    price: named.event ? null : row.getPrice(),
     fees: abs(row.number('fees') ?? 0n),
     cash: row.number('cash'),
     isCancellation: word.startsWith('cancel'),

@@ -32,7 +32,7 @@ export const PLAIN_LAYOUT: Layout = {
     order: ['Order ID', 'Order #'],
   },
   required: ['date', 'symbol', 'side', 'quantity', 'price'],
-  read,
+  read: readRow,
 };
 
 export const spreadsheet: Broker = {
@@ -55,43 +55,38 @@ export const SPREADSHEET_TEMPLATE = [
 
 const CASH_ENTRY = /dividend|interest|deposit|withdraw|fee|tax/;
 
-function read(row: Row): Reading {
-  const word = row.word('side');
-  const named = actionNamed(word);
-  if (!named) {
-    if (CASH_ENTRY.test(word) || !row.text('symbol')) return 'notATrade';
-    if (namesCorporateAction(word)) return row.corporateAction();
-    if (word.includes('transfer')) return 'transfer';
+function readRow(row: Row): Reading {
+  let action = row.getAction();
+  if (!action) {
+    const side = row.word('side');
+    if (CASH_ENTRY.test(side) || !row.text('symbol')) return 'notATrade';
+    if (namesCorporateAction(side)) return row.getCorporateAction();
+    if (side.includes('transfer')) return 'transfer';
   }
   if (row.has('status') && /cancel|reject|fail|pending|working/.test(row.word('status'))) return 'cancelled';
-  // The currency symbol is only for display, so a file that keeps to any one currency is fine.
+  // The currency symbol is display only, so a file in any single currency is accepted.
   if (!row.isInDollars() && row.wordsIn('currency').size > 1) return 'otherCurrency';
 
-  const when = row.when();
-  const contract = row.contract();
-  const action = (row.has('effect') && actionNamed(word + row.word('effect'))) || named || actionBySign(row);
-  const isRemoved = action.event !== undefined && action.event !== 'settlement';
+  const when = row.getTime();
+  const contract = row.getContract();
+  if (row.has('effect')) action = actionNamed(row.word('side') + row.word('effect')) ?? action;
+  action ??= actionBySign(row);
+  const isRemovedAtZero = action.event !== undefined && action.event !== 'settlement';
   if (action.event && contract.kind === 'stock') row.reject('side');
   return {
     is: 'fill',
     when,
     contract,
     action,
-    quantity: row.quantity(contract),
-    price: isRemoved ? null : row.price(),
-    fees: costIn(row, 'fees') + costIn(row, 'commission'),
+    quantity: row.getQuantity(contract),
+    price: isRemovedAtZero ? null : row.getPrice(),
+    fees: row.getCosts(),
     cash: null,
-    order: row.order(),
+    order: row.getOrderId(),
   };
 }
 
 function actionBySign(row: Row): Action {
   if (row.has('side')) row.reject('side');
   return row.requiredNumber('quantity') < 0n ? SELL : BUY;
-}
-
-/** A negative fee is a rebate, unless the file writes every cost that way. */
-function costIn(row: Row, field: 'fees' | 'commission'): Units {
-  const value = row.number(field) ?? 0n;
-  return value < 0n && row.negativesAreCosts(field) ? -value : value;
 }

@@ -62,24 +62,24 @@ function read(row: Row): Reading {
 
   const cause = isDelivery ? row.word('subType') || row.word('description') : '';
   if (/transfer|acat/.test(cause)) return 'transfer';
-  if (namesCorporateAction(cause) || cause.startsWith('specialdividend')) return row.corporateAction();
+  if (namesCorporateAction(cause) || cause.startsWith('specialdividend')) return row.getCorporateAction();
 
   const action = removalNamed(cause) ?? actionNamed(row.word('side') || row.word('subType'));
   if (!action) return isDelivery ? 'notATrade' : row.reject('side');
 
-  const contract = row.contract();
-  const quantity = row.quantity(contract);
+  const contract = row.getContract();
+  const quantity = row.getQuantity(contract);
   const gross = action.event ? (row.number('gross') ?? 0n) : row.requiredNumber('gross');
   return {
     is: 'fill',
-    when: row.when(),
+    when: row.getTime(),
     contract,
     action,
     quantity,
     price: pricePaid(abs(gross), quantity, contract),
     fees: abs(row.number('commission') ?? 0n) + abs(row.number('fees') ?? 0n),
     cash: row.number('cash'),
-    order: row.order(),
+    order: row.getOrderId(),
   };
 }
 

@@ -1,9 +1,8 @@
-import { abs, ONE, toUnits, type Units } from '../../money/decimal';
+import { abs, ONE, toUnits, unitsText, type Units } from '../../money/decimal';
 import type { Day } from '../../time/zone';
 import type { Execution, ExecutionEvent } from '../../trades/schema';
 import type { Action, StatedFill } from '../brokers/types';
 import type { Contract } from '../read/symbols';
-import type { When } from '../read/when';
 import { reconcile } from './cash';
 
 /** A row on its way into a trade. The import's steps change it in place. */
@@ -11,8 +10,8 @@ export interface Fill extends Pick<Action, 'side' | 'effect'> {
   line: number;
   contract: Contract;
   event: ExecutionEvent | undefined;
-  /** As the row states it. */
-  when: When;
+  /** The row's own `When.stamp`, which linking never changes. */
+  stamp: number;
   /** Its place in time, which for an option's end can differ from the row's. */
   ms: number;
   tradeDate: Day | undefined;
@@ -34,7 +33,8 @@ export interface Fill extends Pick<Action, 'side' | 'effect'> {
   lastExecution: Execution | undefined;
 }
 
-export function toFill(stated: StatedFill, line: number, textOf: (value: Units) => string): Fill {
+/** `formatUnits` is a memoized `unitsText`, for quantities and fees. Prices repeat too rarely to gain from it. */
+export function toFill(stated: StatedFill, line: number, formatUnits: (value: Units) => string): Fill {
   const { action, contract, when, quantity } = stated;
   const { price, fees } = stated.isCancellation ? { price: stated.price ?? 0n, fees: 0n } : reconcile(stated);
   const endsOption = action.event !== undefined && contract.kind !== 'stock';
@@ -44,15 +44,15 @@ export function toFill(stated: StatedFill, line: number, textOf: (value: Units) 
     side: action.side,
     effect: endsOption ? 'close' : action.effect,
     event: endsOption && price > 0n ? 'settlement' : action.event,
-    when,
+    stamp: when.stamp,
     ms: when.ms,
     tradeDate: when.tradeDate,
     quantity,
     price,
     fees,
-    quantityText: textOf(quantity),
-    priceText: textOf(price),
-    feesText: textOf(fees),
+    quantityText: formatUnits(quantity),
+    priceText: unitsText(price),
+    feesText: formatUnits(fees),
     order: stated.order,
     isCancellation: stated.isCancellation === true,
     isIncomplete: false,
@@ -61,6 +61,10 @@ export function toFill(stated: StatedFill, line: number, textOf: (value: Units) 
     left: quantity,
     lastExecution: undefined,
   };
+}
+
+export function compareByTime(a: { ms: number }, b: { ms: number }): number {
+  return a.ms - b.ms;
 }
 
 /** Whether it is an option's expiry, assignment, exercise or settlement. */

@@ -3,9 +3,9 @@ import { abs, unitsText } from '../../money/decimal';
 import { DAY_MS, NEW_YORK } from '../../time/zone';
 import type { SkipReason } from '../problems';
 import type { Statement } from '../read/statement';
-import { underlyingOf } from '../read/symbols';
+import { getContractKey, underlyingOf } from '../read/symbols';
 import { pricePaid, sharesIn } from './cash';
-import { deliversFor, deliverySide, isRemoval, isSamePrice, type Fill } from './fill';
+import { compareByTime, deliversFor, deliverySide, isRemoval, isSamePrice, type Fill } from './fill';
 
 /** The rows of one event can be booked a long weekend apart. */
 const SAME_EVENT_MS = 4 * DAY_MS;
@@ -30,12 +30,14 @@ export function linkRows(statement: Statement): void {
   statement.fills = kept(fills);
   markDeliveries(kept(removals), statement.fills);
   removals.forEach(placeOnExpiry);
+  // The two steps above change `ms` of removals and their deliveries.
+  if (removals.length > 0) statement.fills.sort(compareByTime);
 }
 
 function dropCancelled(fills: Fill[], drop: Drop): void {
   const cancellations = fills.filter((fill) => fill.isCancellation);
   if (cancellations.length === 0) return;
-  const termsOf = ({ contract, quantity }: Fill) => `${contract.ticker} ${contract.name} ${quantity}`;
+  const termsOf = ({ contract, quantity }: Fill) => `${getContractKey(contract)} ${quantity}`;
   const originals = groupBy(
     fills.filter((fill) => !fill.isCancellation),
     termsOf,
@@ -52,7 +54,7 @@ function dropCancelled(fills: Fill[], drop: Drop): void {
 
 /** tastytrade removes a cash-settled option at zero, and again with the money. */
 function dropSettledTwice(removals: Fill[], drop: Drop): void {
-  for (const same of groupBy(removals, ({ contract }) => `${contract.ticker} ${contract.name}`).values()) {
+  for (const same of groupBy(removals, ({ contract }) => getContractKey(contract)).values()) {
     const atZero = same.filter(({ event }) => event !== 'settlement');
     for (const settlement of same.filter(({ event }) => event === 'settlement')) {
       const twin = takeNearest(atZero, settlement, ({ quantity }) => quantity === settlement.quantity);

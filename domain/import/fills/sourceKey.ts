@@ -9,31 +9,38 @@ import type { Fill } from './fill';
 type Remark = 'left' | 'action';
 
 /**
- * Names each fill by what it traded, when, how much and at what price, so that every spelling of a file agrees.
- * Identical rows are separate fills, and are told apart by counting them, so fills must come in time order.
- * Stored keys depend on this spelling.
+ * Returns a function that sets each fill's `sourceKey` from its contract, time, side, quantity and price, so that
+ * every spelling of a file gives the same keys. Identical rows are separate fills and get an occurrence number,
+ * so it must be called in time order. Stored keys depend on this format.
  */
-export function createNamer(broker: BrokerName): (fill: Fill) => void {
-  let previous: Fill | undefined;
-  let counts: Map<string, number> | undefined;
+export function createSourceKeyAssigner(broker: BrokerName): (fill: Fill) => void {
+  let previousMs: number | undefined;
+  let previousKey = '';
+  let occurrences: Map<string, number> | undefined;
 
   return (fill) => {
-    const { contract, event, side, when } = fill;
-    const key = [
+    const { contract, event, side, stamp, ms, quantityText, priceText } = fill;
+    const parts = [
       broker,
       contract.ticker,
       contract.name,
-      when.stamp / 1000,
+      stamp / 1000,
       event ?? side,
-      fill.quantityText,
-      fill.priceText,
-    ].join(' ');
-    counts =
-      previous?.ms === fill.ms ? (counts ?? new Map<string, number>().set(previous.sourceKey, 1)) : undefined;
-    const count = (counts?.get(key) ?? 0) + 1;
-    counts?.set(key, count);
-    fill.sourceKey = count === 1 ? key : `${key} #${count}`;
-    previous = fill;
+      quantityText,
+      priceText,
+    ];
+    const key = parts.join(' ');
+    fill.sourceKey = key;
+    if (ms === previousMs) {
+      occurrences ??= new Map<string, number>().set(previousKey, 1);
+      const occurrence = (occurrences.get(key) ?? 0) + 1;
+      occurrences.set(key, occurrence);
+      if (occurrence > 1) fill.sourceKey = `${key} #${occurrence}`;
+    } else {
+      occurrences = undefined;
+      previousMs = ms;
+      previousKey = key;
+    }
   };
 }
 

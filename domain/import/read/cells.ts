@@ -23,6 +23,8 @@ export interface Cells<F extends string> {
   day(field: F, text: string): Day;
   negativesAreCosts(field: F): boolean;
   reject(field: F): never;
+  /** Caches `compute` by the text of the current row's `field`, so `compute` must read no other cell. */
+  memoizeByCell<T>(field: F, compute: () => T): () => T;
 }
 
 interface NamedTable<F extends string> {
@@ -43,10 +45,11 @@ export function createCells<F extends string>(table: NamedTable<F>, spelling: Sp
   let current: TableRow;
 
   function text(field: F): string {
-    const column = columns[field];
-    const cell = column === undefined ? undefined : current.cells[column];
+    const columnIndex = columns[field];
+    const cell = columnIndex === undefined ? undefined : current.cells[columnIndex];
     if (!cell) return '';
-    return cell.length > LONGEST_VALUE ? cell.trim().slice(0, LONGEST_VALUE) : cell.trim();
+    const trimmed = cell.length > LONGEST_VALUE ? cell.trim().slice(0, LONGEST_VALUE) : cell.trim();
+    return spelling.needsNormalization ? trimmed.normalize('NFKC') : trimmed;
   }
 
   function reject(field: F): never {
@@ -79,7 +82,19 @@ export function createCells<F extends string>(table: NamedTable<F>, spelling: Sp
       : (numbers[field]?.(value) ?? reject(field));
   }
 
+  function memoizeByCell<T>(field: F, compute: () => T): () => T {
+    const columnIndex = columns[field];
+    const cache = new Map<string | undefined, T>();
+    return () => {
+      const cell = columnIndex === undefined ? '' : current.cells[columnIndex];
+      let value = cache.get(cell);
+      if (value === undefined) cache.set(cell, (value = compute()));
+      return value;
+    };
+  }
+
   return {
+    memoizeByCell,
     moveTo: (row) => void (current = row),
     has: (field) => columns[field] !== undefined,
     text,

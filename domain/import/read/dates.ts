@@ -30,6 +30,7 @@ const ZONE_HOURS = new Map(
 /** The serial number that spreadsheets give 1 January 1970. */
 const SERIAL_EPOCH = 25_569;
 
+const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
 const DATE_PART =
   /^(?:\d{8}|\d{5}(?!\d)|\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}|\d{1,2}[-. ]*[a-z]{3,9}[-., ]*\d{2,4}|[a-z]{3,9}[-. ]+\d{1,2}[-, ]+\d{2,4})/i;
 const YEAR_FIRST = /^\d{4}[-/.]?(\d\d?)[-/.]?(\d\d?)$/;
@@ -38,12 +39,13 @@ const PLAIN_CLOCK = /^[01]\d:[0-5]\d:[0-5]\d$/;
 const CLOCK =
   /^(?:(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?|(\d\d?)(\d\d)(\d\d))\s*(?:([ap])\.?m\.?)?\s*([a-z]*)\s*(?:([+-])(\d\d?):?(\d\d)?)?$/i;
 
-/** Splits a cell into its date and whatever time follows it. Null when it starts with no date. */
-export function splitDate(text: string): { date: string; time: string } | null {
+/** Splits `cell` into its date and the time that follows. Null when it does not start with a date. */
+export function splitDate(cell: string): { date: string; time: string } | null {
+  const text = cell.replace(WEEKDAY_PREFIX, '');
   const date = DATE_PART.exec(text)?.[0];
   if (!date) return null;
   const rest = text.slice(date.length);
-  return { date, time: isSerial(date) ? rest : rest.replace(/^[T;,\s]+/, '') };
+  return { date, time: isSerial(date) ? rest : rest.replace(/^[T;,\s]+/i, '') };
 }
 
 /** Reads a date in any usual spelling. `order` is consulted only when both orders give a date. */
@@ -74,7 +76,10 @@ export function dateOrderShownBy(text: string): DateOrder | null {
 
 /** Reads `9:31 AM`, `093127`, `09:31:27-0500`, or a spreadsheet's fraction of a day. */
 export function readClock(text: string): Clock | null {
-  if (PLAIN_CLOCK.test(text)) return { ms: Date.parse(`1970-01-01T${text}Z`), offsetMs: null };
+  if (PLAIN_CLOCK.test(text)) {
+    const seconds = +text.slice(0, 2) * 3600 + +text.slice(3, 5) * 60 + +text.slice(6);
+    return { ms: seconds * 1000, offsetMs: null };
+  }
   const found = CLOCK.exec(text);
   if (!found) {
     if (!/^0?[.,]\d+$/.test(text)) return null;

@@ -1,8 +1,7 @@
 import { PLAIN_LAYOUT, spreadsheet } from '../brokers/spreadsheet';
-import { ask, MATCHABLE_FIELDS, refuse, REQUIRED_FIELDS, type ColumnMatch } from '../problems';
-import { splitDate } from './dates';
-import { TITLE_ROWS, type Recognized } from './sections';
-import { isFilled, looksLikeHeading, type TableRow } from './table';
+import { ask, MATCHABLE_FIELDS, refuse, type ColumnMatch } from '../problems';
+import { couldBeAFill, TITLE_ROWS, type Recognized } from './sections';
+import { isFilled, type TableRow } from './table';
 import { findColumns, wordOf } from './words';
 
 const MOST_COLUMNS = 200;
@@ -16,7 +15,7 @@ export function matchByHand(rows: readonly TableRow[], match: ColumnMatch | unde
 
   const header = rows
     .slice(0, firstData)
-    .filter(({ cells }) => looksLikeHeading(cells))
+    .filter((row) => row.isHeading)
     .reduce<TableRow | null>((best, row) => (best && filledIn(best) >= filledIn(row) ? best : row), null);
   const data = rows.slice(header ? rows.indexOf(header) + 1 : 0);
   const heading = header?.cells ?? rows[firstData]?.cells.map(() => '') ?? [];
@@ -36,17 +35,6 @@ export function matchByHand(rows: readonly TableRow[], match: ColumnMatch | unde
   }
   for (const field of MATCHABLE_FIELDS) columns[field] = match[field];
   return { broker: spreadsheet, sections: [{ heading, layout: PLAIN_LAYOUT, columns, rows: data }] };
-}
-
-/** A fill needs a date, a symbol, and two numbers. */
-function couldBeAFill({ cells }: TableRow): boolean {
-  const texts = cells.slice(0, MOST_COLUMNS).map((cell) => cell.trim().slice(0, SAMPLE_LENGTH));
-  return (
-    texts.length >= REQUIRED_FIELDS.length &&
-    texts.some((text) => splitDate(text)) &&
-    texts.some((text) => /[a-z]/i.test(text)) &&
-    texts.filter((text) => /^[^\da-z]*\d[\d.,\s]*[^\d:]{0,4}$/i.test(text)).length >= 2
-  );
 }
 
 function filledIn({ cells }: TableRow): number {

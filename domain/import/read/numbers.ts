@@ -6,15 +6,15 @@ export const TOO_LARGE: Units = ONE * BigInt(10 ** LIMITS.integerDigits);
 
 /** Reads the same with either mark's rules: only three decimals could be a group of thousands. */
 const PLAIN = /^-?\d{1,12}(?:\.(?:\d\d?|\d{4,8}))?$/;
-const PARTS = /^(\()?(?:USD?)?(.*?)(?:e([-+]?\d\d?))?\s*(?:USD)?(\))?$/i;
+const PARTS = /^(\()?(?:USD?)?(.*?)(?:e([-+]?\d\d?))?(-)?\s*(?:USD)?(\))?$/i;
 
 /**
- * Reads a cell as brokers and spreadsheets write numbers: `($1,234.50)`, `1.234,5`, `1.5E-05`. It is rounded to
- * 8 decimals. `mark` is consulted only when both marks give a number, as for `1,250`.
+ * Reads a cell as brokers and spreadsheets write numbers: `($1,234.50)`, `1.234,5`, `12-`, `1.5E-05`. It is
+ * rounded to 8 decimals. `mark` is consulted only when both marks give a number, as for `1,250`.
  */
 export function readNumber(text: string, mark: () => DecimalMark): Units | null {
   if (PLAIN.test(text)) return toUnits(text);
-  const [withPoint, withComma] = [readAs(text, '.'), readAs(text, ',')];
+  const [withPoint, withComma] = [parseWithMark(text, '.'), parseWithMark(text, ',')];
   if (withPoint === null || withComma === null || withPoint === withComma) return withPoint ?? withComma;
   return mark() === '.' ? withPoint : withComma;
 }
@@ -22,19 +22,21 @@ export function readNumber(text: string, mark: () => DecimalMark): Units | null 
 /** The mark that a cell such as `12,5` proves. */
 export function decimalMarkShownBy(text: string): DecimalMark | null {
   if (!/\d[.,]\d/.test(text)) return null;
-  const [withPoint, withComma] = [readAs(text, '.') !== null, readAs(text, ',') !== null];
+  const [withPoint, withComma] = [parseWithMark(text, '.') !== null, parseWithMark(text, ',') !== null];
   return withPoint === withComma ? null : withPoint ? '.' : ',';
 }
 
-function readAs(text: string, mark: DecimalMark): Units | null {
-  const [, opens, digits = '', exponent, closes] = PARTS.exec(text) ?? [];
+function parseWithMark(text: string, mark: DecimalMark): Units | null {
+  const [, openParenthesis, digits = '', exponent, trailingMinus, closeParenthesis] = PARTS.exec(text) ?? [];
   const isGrouped = digits.includes(mark === '.' ? ',' : '.');
-  const plain = !opens === !closes && !(exponent && isGrouped) ? readNumberAs(digits, mark) : null;
-  if (plain === null) return null;
+  if (!openParenthesis !== !closeParenthesis || (exponent && isGrouped)) return null;
+  const decimal = readNumberAs(digits, mark);
+  if (decimal === null) return null;
 
-  const [whole, fraction = ''] = plain.split('.');
+  const [whole, fraction = ''] = decimal.split('.');
   const shift = LIMITS.decimals + Number(exponent ?? 0) - fraction.length;
   const scale = BigInt('1'.padEnd(Math.abs(shift) + 1, '0'));
   const units = shift < 0 ? divide(BigInt(whole + fraction), scale) : BigInt(whole + fraction) * scale;
-  return abs(units) >= TOO_LARGE ? null : opens ? -abs(units) : units;
+  if (abs(units) >= TOO_LARGE) return null;
+  return openParenthesis || trailingMinus ? -abs(units) : units;
 }

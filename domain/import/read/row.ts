@@ -1,78 +1,118 @@
 import { abs, ONE, unitsText, type Units } from '../../money/decimal';
 import { remembered } from '../../remembered';
-import type { Field, Reading } from '../brokers/types';
+import type { Day, Zone } from '../../time/zone';
+import { actionNamed } from '../brokers/actions';
+import type { Action, Field, Reading } from '../brokers/types';
 import { sharesIn } from '../fills/cash';
 import { RowSkipped, skipRow } from '../problems';
 import type { Cells } from './cells';
 import { readClock, splitDate } from './dates';
 import type { Contract, SymbolReader } from './symbols';
-import type { Timeline, When } from './when';
+import { createClockResolver, type When } from './when';
 
-/** What a broker reads a row through. Each takes the text to read where it has to be cut out of its cell. */
+/** Typed access to the current row. An optional text parameter replaces the cell, for a part of a cell. */
 export interface Row extends Cells<Field> {
-  when(date?: string): When;
-  contract(symbol?: string): Contract;
-  quantity(contract: Contract, text?: string): Units;
-  corporateAction(texts?: { date?: string; symbol?: string }): Reading;
-  price(): Units;
-  order(): string | undefined;
+  /** Null when the side column holds no known action. */
+  getAction(): Action | null;
+  getTime(dateText?: string): When;
+  getContract(symbolText?: string): Contract;
+  getQuantity(contract: Contract, quantityText?: string): Units;
+  getPrice(): Units;
+  /** The sum of the fee and commission columns, for a file with no known sign convention. Negative for a rebate. */
+  getCosts(): Units;
+  getOrderId(): string | undefined;
+  getCorporateAction(texts?: { date?: string; symbol?: string }): Reading;
   isInDollars(): boolean;
 }
 
-export function createRow(cells: Cells<Field>, symbols: SymbolReader, timeline: Timeline): Row {
-  const { has, text, word, number, requiredNumber, day, reject } = cells;
+export function createRow(cells: Cells<Field>, symbols: SymbolReader, zone: Zone): Row {
+  const { has, text, word, number, requiredNumber, day, reject, memoizeByCell } = cells;
   const hasOptionTerms = has('strike') || has('optionType');
   const hasMultiplier = has('multiplier');
-  const partsOf = remembered(splitDate);
+  const hasOrderId = has('order');
 
-  function when(date = text('date')): When {
-    const parts = partsOf(date) ?? reject('date');
-    const on = day('date', parts.date);
-    const time = text('time');
-    if (time)
-      return timeline(on, readClock(time) ?? readClock(splitDate(time)?.time ?? '') ?? reject('time'));
-    return timeline(on, parts.time ? (readClock(parts.time) ?? reject('date')) : null);
+  const getClockResolver = remembered((date: Day) => createClockResolver(date, zone));
+  const getDateCell = memoizeByCell('date', () => parseDate(text('date')));
+  const getSymbolCell = memoizeByCell('symbol', () => parseSymbol(text('symbol')));
+  const getQuantityCell = memoizeByCell('quantity', () => parseQuantity(text('quantity')));
+  const getFees = memoizeByCell('fees', () => parseCost('fees'));
+  const getCommission = memoizeByCell('commission', () => parseCost('commission'));
+
+  function parseDate(dateText: string) {
+    const parts = splitDate(dateText) ?? reject('date');
+    return { resolveClock: getClockResolver(day('date', parts.date)), timeText: parts.time };
   }
 
-  /** An option whose terms have columns of their own. */
-  function optionOn(root: string): Contract | null {
+  function parseSymbol(symbolText: string): Contract {
+    return symbols.parseSymbol(symbolText) ?? reject('symbol');
+  }
+
+  function parseQuantity(quantityText: string): Units {
+    const quantity = abs(number('quantity', quantityText) ?? 0n);
+    return quantity === 0n ? reject('quantity') : quantity;
+  }
+
+  /** A negative value is a rebate, unless the file writes every cost as negative. */
+  function parseCost(field: 'fees' | 'commission'): Units {
+    const value = number(field) ?? 0n;
+    return value < 0n && cells.negativesAreCosts(field) ? -value : value;
+  }
+
+  /** Reads an option whose type, strike and expiry have their own columns. Null for a stock row. */
+  function getOptionFromColumns(root: string): Contract | null {
     const type = word('optionType').toUpperCase();
     if (!/^(C|P|CALLS?|PUTS?)$/.test(type)) return number('strike') ? reject('optionType') : null;
     const expiry = day('expiry', splitDate(text('expiry'))?.date ?? '');
-    return symbols.option(root, type, unitsText(requiredNumber('strike')), expiry) ?? reject('strike');
+    return symbols.createOption(root, type, unitsText(requiredNumber('strike')), expiry) ?? reject('strike');
   }
 
-  function contract(symbol = text('symbol')): Contract {
-    const named = symbols.symbol(symbol) ?? reject('symbol');
-    const found = (hasOptionTerms && named.kind === 'stock' && optionOn(named.ticker)) || named;
+  function getTime(dateText?: string): When {
+    const date = dateText === undefined ? getDateCell() : parseDate(dateText);
+    const timeText = text('time');
+    if (timeText) {
+      return date.resolveClock(
+        readClock(timeText) ?? readClock(splitDate(timeText)?.time ?? '') ?? reject('time'),
+      );
+    }
+    return date.resolveClock(date.timeText ? (readClock(date.timeText) ?? reject('date')) : null);
+  }
+
+  function getContract(symbolText?: string): Contract {
+    let contract = symbolText === undefined ? getSymbolCell() : parseSymbol(symbolText);
+    if (hasOptionTerms && contract.kind === 'stock')
+      contract = getOptionFromColumns(contract.ticker) ?? contract;
     const multiplier = hasMultiplier && number('multiplier');
-    return multiplier && multiplier !== sharesIn(ONE, found) ? skipRow({ reason: 'otherAsset' }) : found;
+    return multiplier && multiplier !== sharesIn(ONE, contract)
+      ? skipRow({ reason: 'otherAsset' })
+      : contract;
   }
 
   return {
     ...cells,
-    when,
-    contract,
-    quantity({ kind }, value) {
-      const quantity = abs(number('quantity', value) ?? 0n);
-      return quantity === 0n || (kind !== 'stock' && quantity % ONE !== 0n) ? reject('quantity') : quantity;
+    getAction: memoizeByCell('side', () => actionNamed(word('side')) ?? null),
+    getTime,
+    getContract,
+    getQuantity({ kind }, quantityText) {
+      const quantity = quantityText === undefined ? getQuantityCell() : parseQuantity(quantityText);
+      return kind !== 'stock' && quantity % ONE !== 0n ? reject('quantity') : quantity;
     },
-    corporateAction({ date, symbol } = {}) {
+    getPrice: () => abs(requiredNumber('price')),
+    getCosts: has('commission') ? () => getFees() + getCommission() : getFees,
+    getOrderId() {
+      const orderId = hasOrderId && text('order');
+      // A spreadsheet rounds a long id to a value such as 4.2E+11, which many orders would share.
+      return orderId && !/^[0-]*$|e\+/i.test(orderId) ? orderId : undefined;
+    },
+    getCorporateAction({ date, symbol } = {}) {
       try {
-        const { ticker } = symbols.symbol(symbol ?? text('symbol')) ?? reject('symbol');
-        return { is: 'corporateAction', ticker, when: when(date) };
+        const { ticker } = parseSymbol(symbol ?? text('symbol'));
+        return { is: 'corporateAction', ticker, when: getTime(date) };
       } catch (thrown) {
-        // The half of a split that removes the old shares names them by a number, not by their ticker.
+        // The row of a split that removes the old shares identifies them by CUSIP, not by ticker.
         if (thrown instanceof RowSkipped) return 'corporateAction';
         throw thrown;
       }
     },
-    price: () => abs(requiredNumber('price')),
-    order() {
-      const order = text('order');
-      // A spreadsheet rounds a long number to 4.2E+11, which many orders would then share.
-      return order && !/^[0-]*$|e\+/i.test(order) ? order : undefined;
-    },
-    isInDollars: () => !text('currency') || word('currency') === 'usd',
+    isInDollars: memoizeByCell('currency', () => !text('currency') || word('currency') === 'usd'),
   };
 }

@@ -1,6 +1,8 @@
 import { BROKERS } from '../brokers';
 import type { Broker, Field, Layout } from '../brokers/types';
-import { looksLikeHeading, type TableRow } from './table';
+import { REQUIRED_FIELDS } from '../problems';
+import { splitDate } from './dates';
+import type { TableRow } from './table';
 import { findColumns, wordOf } from './words';
 
 /** One table of a file. */
@@ -21,11 +23,12 @@ export interface Recognized {
 export const TITLE_ROWS = 30;
 
 const MOST_HEADINGS_TRIED = 300;
+const MAX_INSPECTED_LENGTH = 40;
 
 /** Finds the broker by the file's headers and cuts the file into its tables. Titles are dropped. */
 export function recognize(rows: readonly TableRow[]): Recognized | null {
   const candidates = rows
-    .filter(({ cells }, index) => index < TITLE_ROWS || looksLikeHeading(cells))
+    .filter((row, index) => index < TITLE_ROWS || row.isHeading)
     .slice(0, MOST_HEADINGS_TRIED)
     .map((row) => ({ row, words: row.cells.map(wordOf) }));
 
@@ -35,19 +38,35 @@ export function recognize(rows: readonly TableRow[]): Recognized | null {
     const found = candidates.find(
       ({ row, words }) => dateNames.some((name) => words.includes(name)) && sectionUnder(row, broker).layout,
     );
-    if (found) return { broker, sections: cut(rows, broker, found.row) };
+    if (found) return { broker, sections: splitIntoSections(rows, broker, found.row) };
   }
   return null;
 }
 
-function cut(rows: readonly TableRow[], broker: Broker, firstHeader: TableRow): Section[] {
-  const sections: Section[] = [];
-  let current: Section | undefined;
+/** Whether the row has a date, some text and two numbers, which every fill has. */
+export function couldBeAFill({ cells }: TableRow): boolean {
+  const texts = cells.map((cell) => cell.trim().slice(0, MAX_INSPECTED_LENGTH));
+  return (
+    texts.length >= REQUIRED_FIELDS.length &&
+    texts.some((text) => splitDate(text)) &&
+    texts.some((text) => /[a-z]/i.test(text)) &&
+    texts.filter((text) => /^[^\da-z]*\d[\d.,\s]*[^\d:]{0,4}$/i.test(text)).length >= 2
+  );
+}
+
+function splitIntoSections(rows: readonly TableRow[], broker: Broker, firstHeader: TableRow): Section[] {
+  // Data above the first header is reported as skipped. Titles there are dropped.
+  const preamble: Section = { heading: [], layout: null, columns: {}, rows: [] };
+  const sections = [preamble];
+  let current = preamble;
   for (const row of rows) {
-    const next = (row === firstHeader || looksLikeHeading(row.cells)) && sectionUnder(row, broker);
-    if (next && (next.layout || (broker.hasSections && !isSubheading(row, current))))
-      sections.push((current = next));
-    else current?.rows.push(row);
+    const next = (row === firstHeader || row.isHeading) && sectionUnder(row, broker);
+    if (next && (next.layout || (broker.hasSections && !isSubheading(row, current)))) {
+      sections.push(next);
+      current = next;
+    } else if (current !== preamble || couldBeAFill(row)) {
+      current.rows.push(row);
+    }
   }
   return sections;
 }

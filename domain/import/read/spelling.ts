@@ -9,7 +9,7 @@ import type { Table, TableRow } from './table';
  * How a column writes the values that one cell leaves ambiguous: the user's answer, else what the rest of the
  * column proves, else what the rest of the file does. Null when nothing tells.
  */
-export interface Spelling {
+export interface Spelling extends Pick<Table, 'needsNormalization'> {
   dateOrder(column: number, value: string): DateOrder | null;
   decimalMark(column: number): DecimalMark | null;
   negativeFees(column: number): Answers['negativeFees'] | null;
@@ -33,6 +33,7 @@ export function spellingOf(
   const orderIn = remembered((column: number) => answers.dateOrder ?? proven(column, dateOrderShownBy));
 
   return {
+    needsNormalization: table.needsNormalization,
     dateOrder: (column, value) =>
       orderIn(column) ?? (writesMonthFirst && value.includes('/') ? 'monthFirst' : null),
     decimalMark: remembered(

@@ -5,14 +5,21 @@ import { remembered } from '../../remembered';
 import { HOUR_MS, type Zone } from '../../time/zone';
 import type { CorporateAction, Payout, Reading } from '../brokers/types';
 import { toFill, type Fill } from '../fills/fill';
-import { refuse, skippedBy, type Answers, type SkippedRow } from '../problems';
+import {
+  isMalformed,
+  refuse,
+  RowSkipped,
+  skippedBy,
+  skipRow,
+  type Answers,
+  type SkippedRow,
+} from '../problems';
 import { createCells } from './cells';
-import { createRow } from './row';
+import { createRow, type Row } from './row';
 import type { Recognized, Section } from './sections';
 import { spellingOf } from './spelling';
-import { createSymbolReader } from './symbols';
+import { createSymbolReader, getContractKey } from './symbols';
 import { isFilled, type Table, type TableRow } from './table';
-import { createTimeline, type When } from './when';
 
 /** Everything that a file says, in the file's order. */
 export interface Statement {
@@ -20,6 +27,8 @@ export interface Statement {
   corporateActions: CorporateAction[];
   payouts: (Payout & { line: number })[];
   skipped: SkippedRow[];
+  /** `getContractKey` of each malformed row that may have been a purchase. */
+  unreadPurchases: Set<string>;
   usedZone: boolean;
 }
 
@@ -40,19 +49,30 @@ export async function readStatement(
 ): Promise<Statement> {
   if (sections.every(({ rows }) => rows.length === 0)) refuse({ code: 'noRows' });
 
-  const statement: Statement = { fills: [], corporateActions: [], payouts: [], skipped: [], usedZone: false };
+  const statement: Statement = {
+    fills: [],
+    corporateActions: [],
+    payouts: [],
+    skipped: [],
+    unreadPurchases: new Set(),
+    usedZone: false,
+  };
   const symbols = createSymbolReader();
-  const timeline = createTimeline(zone);
-  const textOf = remembered(unitsText);
-  const nowMs = now.getTime();
-  const isFuture = ({ ms, stamp, tradeDate }: When) =>
-    tradeDate ? stamp > nowMs + EARLIEST_ZONE_MS : ms > nowMs + LIMITS.clockSkewMs;
+  const formatUnits = remembered(unitsText);
+  const latestDateMs = now.getTime() + EARLIEST_ZONE_MS;
+  const latestTimeMs = now.getTime() + LIMITS.clockSkewMs;
 
-  function take(reading: Reading, line: number): void {
-    if (typeof reading !== 'string' && reading.when.isLocal) statement.usedZone = true;
-    if (typeof reading === 'string') statement.skipped.push({ line, reason: reading });
-    else if (isFuture(reading.when)) statement.skipped.push({ line, reason: 'future' });
-    else if (reading.is === 'fill') statement.fills.push(toFill(reading, line, textOf));
+  function addReading(reading: Reading, line: number): void {
+    if (typeof reading === 'string') {
+      statement.skipped.push({ line, reason: reading });
+      return;
+    }
+    const { when } = reading;
+    if (when.isLocal) statement.usedZone = true;
+
+    const isFuture = when.tradeDate ? when.stamp > latestDateMs : when.ms > latestTimeMs;
+    if (isFuture) statement.skipped.push({ line, reason: 'future' });
+    else if (reading.is === 'fill') statement.fills.push(toFill(reading, line, formatUnits));
     else if (reading.is === 'payout') statement.payouts.push({ ...reading, line });
     else {
       statement.corporateActions.push(reading);
@@ -60,23 +80,35 @@ export async function readStatement(
     }
   }
 
-  let done = 0;
+  let readRowCount = 0;
   for (const section of sections) {
     const { layout, rows } = section;
     const cells = createCells(section, spellingOf(table, rows, answers, broker.writesMonthFirst));
-    const reader = createRow(cells, symbols, timeline);
-    const sectionPace = pace.part(done / table.rows.length, (done += rows.length) / table.rows.length);
-    await sectionPace.each(rows, (row) => {
+    const reader = createRow(cells, symbols, zone);
+    const startFraction = readRowCount / table.rows.length;
+    readRowCount += rows.length;
+    await pace.part(startFraction, readRowCount / table.rows.length).each(rows, (row) => {
       try {
         reader.moveTo(row);
-        if (!layout) take('notATrade', row.line);
-        else take(isMisaligned(row, section) ? 'misaligned' : layout.read(reader), row.line);
+        if (layout && isMisaligned(row, section)) skipRow({ reason: 'misaligned' });
+        addReading(layout ? layout.read(reader) : 'notATrade', row.line);
       } catch (thrown) {
-        statement.skipped.push(skippedBy(thrown, row.line));
+        addSkippedRow(skippedBy(thrown, row.line), reader, statement);
       }
     });
   }
   return statement;
+}
+
+function addSkippedRow(skippedRow: SkippedRow, reader: Row, statement: Statement): void {
+  statement.skipped.push(skippedRow);
+  if (!isMalformed(skippedRow) || reader.getAction()?.side === 'sell') return;
+  try {
+    statement.unreadPurchases.add(getContractKey(reader.getContract()));
+  } catch (thrown) {
+    // A row without a readable symbol cannot be attributed to a contract.
+    if (!(thrown instanceof RowSkipped)) throw thrown;
+  }
 }
 
 /** An unquoted 1,000 moves every later cell one column on, where it would read as another figure. */

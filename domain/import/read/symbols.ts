@@ -19,7 +19,7 @@ const UNDERLYINGS = new Map(
 );
 
 /** `SMR   260313C00015000`, or the short `.SMR260313C15`. */
-const OCC = /^(?:[.-]|O:)?([A-Z][A-Z0-9./]{0,6}?) *(\d{6})([CP])(\d{1,8}(?:\.\d+)?)$/;
+const OCC = /^(?:[.-]|O:)?([A-Z][A-Z0-9./]{0,6}?)\s*(\d{6})([CP])(\d{1,8}(?:\.\d+)?)$/;
 /** `ONDS 05/15/2026 10.00 P`, `ARKK 19SEP25 80 C` or `SOFI 11/28/2025 Put $26.00`. */
 const SPELLED_OUT = /^(\S+) (\S+) (?:(C|P|CALL|PUT) \$?([\d,.]+)|\$?([\d,.]+) ?(C|P|CALL|PUT))$/;
 const FUTURE = /^\.?\//;
@@ -27,38 +27,38 @@ const CUSIP = /^\d{3}[A-Z\d]{5}\d$|^[A-Z]\d{4}[A-Z\d]{3}\d$/;
 const MONEY_MARKET_FUND = /^[A-Z]{3}XX$/;
 
 export interface SymbolReader {
-  /** Null when the text is no symbol. Skips the row of a future, a bond or a money-market fund. */
-  symbol(text: string): Contract | null;
-  option(root: string, type: string, strike: string, expiry: Day | null): Contract | null;
+  /** Returns null when `text` is not a symbol. Skips the row of a future, a bond or a money-market fund. */
+  parseSymbol(text: string): Contract | null;
+  createOption(root: string, type: string, strike: string, expiry: Day | null): Contract | null;
 }
 
-/** Reads one file's symbols, each distinct one once. */
+/** Creates a reader for one file. It caches the roots, strikes and expiries that its symbols share. */
 export function createSymbolReader(): SymbolReader {
-  const dayOf = remembered((text: string) => readDay(text, () => 'monthFirst'));
-  const strikeOf = remembered((text: string) => positiveDecimalSchema.safeParse(text).data ?? null);
-  const tickerOf = remembered((text: string) => {
-    // Brokers write a share class as BRK B, BRK/B or BRK-B.
-    const dotted = text.replace(/[ /](?=[A-Z]{1,3}$)|-(?=[A-Z]$)/, '.').replace(/^\$/, '');
-    return /\s|\W$/.test(dotted) ? null : (tickerSchema.safeParse(dotted).data ?? null);
+  const parseExpiry = remembered((text: string) => readDay(text, () => 'monthFirst'));
+  const parseStrike = remembered((text: string) => positiveDecimalSchema.safeParse(text).data ?? null);
+  const getOccStrikeText = remembered((digits: string) =>
+    /^\d{8}$/.test(digits) ? `${digits.slice(0, 5)}.${digits.slice(5)}` : digits,
+  );
+  const parseRoot = remembered((root: string) => {
+    const isAdjusted = /^[A-Z]+\d$/.test(root);
+    return { ticker: parseTicker(underlyingOf(isAdjusted ? root.slice(0, -1) : root)), isAdjusted };
   });
 
-  function option(rootText: string, type: string, strikeText: string, expiry: Day | null): Contract | null {
-    const isAdjusted = /^[A-Z]+\d$/.test(rootText);
-    const root = isAdjusted ? rootText.slice(0, -1) : rootText;
-    const ticker = tickerOf(underlyingOf(root));
-    const strike = strikeOf(strikeText);
+  function createOption(root: string, type: string, strikeText: string, expiry: Day | null): Contract | null {
+    const { ticker, isAdjusted } = parseRoot(root);
+    const strike = parseStrike(strikeText);
     if (!ticker || !strike || !expiry) return null;
-    return toContract(ticker, { kind: type.startsWith('C') ? 'call' : 'put', strike, expiry }, isAdjusted);
+    return toContract(ticker, { kind: type[0] === 'C' ? 'call' : 'put', strike, expiry }, isAdjusted);
   }
 
-  function symbol(written: string): Contract | null {
-    const text = written.toUpperCase().replace(/\s+/g, ' ');
-    const occ = OCC.exec(text);
+  function parseSymbol(rawText: string): Contract | null {
+    const upperCaseText = rawText.toUpperCase();
+    const occ = OCC.exec(upperCaseText);
     if (occ) {
-      const [, root = '', date, type = '', digits = ''] = occ;
-      const strike = /^\d{8}$/.test(digits) ? `${digits.slice(0, 5)}.${digits.slice(5)}` : digits;
-      return option(root, type, strike, dayOf(`20${date}`));
+      const { 1: root = '', 2: date, 3: type = '', 4: digits = '' } = occ;
+      return createOption(root, type, getOccStrikeText(digits), parseExpiry(`20${date}`));
     }
+    const text = upperCaseText.replace(/\s+/g, ' ');
     if (FUTURE.test(text)) skipRow({ reason: 'futures' });
     if (CUSIP.test(text) || MONEY_MARKET_FUND.test(text)) skipRow({ reason: 'otherAsset' });
 
@@ -66,17 +66,28 @@ export function createSymbolReader(): SymbolReader {
     if (spelled) {
       const [, root = '', date = ''] = spelled;
       const strike = (spelled[4] ?? spelled[5] ?? '').replace(/,(?=\d{3})/g, '');
-      return option(root, spelled[3] ?? spelled[6] ?? '', strike, dayOf(date));
+      return createOption(root, spelled[3] ?? spelled[6] ?? '', strike, parseExpiry(date));
     }
-    const ticker = tickerOf(text);
+    const ticker = parseTicker(text);
     return ticker ? toContract(ticker, { kind: 'stock', strike: null, expiry: null }, false) : null;
   }
 
-  return { symbol: remembered(symbol), option };
+  return { parseSymbol, createOption };
+}
+
+function parseTicker(text: string): string | null {
+  // Brokers write a share class as BRK B, BRK/B or BRK-B.
+  const ticker = text.replace(/[ /](?=[A-Z]{1,3}$)|-(?=[A-Z]$)/, '.').replace(/^\$/, '');
+  return /\s|\W$/.test(ticker) ? null : (tickerSchema.safeParse(ticker).data ?? null);
 }
 
 export function underlyingOf(root: string): string {
   return UNDERLYINGS.get(root) ?? root;
+}
+
+/** Identifies a contract across tickers. `Contract.name` does so only within one ticker. */
+export function getContractKey({ ticker, name }: Contract): string {
+  return `${ticker} ${name}`;
 }
 
 export function contractName({ kind, strike, expiry }: Pick<Leg, 'kind' | 'strike' | 'expiry'>): string {

@@ -8,21 +8,29 @@ export interface TableRow {
   cells: string[];
   /** A stray quotation mark may have joined or cut its cells. */
   isDamaged: boolean;
+  /** The result of `looksLikeHeading` for its cells. */
+  isHeading: boolean;
 }
 
 export interface Table {
   /** Without the empty ones. */
   rows: TableRow[];
   delimiter: string;
+  /** Whether NFKC changes the text, as it does for full-width digits and letters. */
+  needsNormalization: boolean;
 }
 
-const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
+/** A delimiter, with or without a trailing space. */
+const SEPARATORS = [', ', ',', '; ', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16_000;
 const CHUNK_LENGTH = 100_000;
 const FIGURE = /\d\d|^\W*\d/;
 
-export async function readTable(text: string, pace: Pace): Promise<Table> {
-  const { delimiter, newline } = dialectOf(text.slice(0, SAMPLE_LENGTH));
+export async function readTable(fileText: string, pace: Pace): Promise<Table> {
+  const { separator, newline } = detectDialect(fileText.slice(0, SAMPLE_LENGTH));
+  const delimiter = separator.charAt(0);
+  // Papa recognizes an opening quote only directly after the delimiter.
+  const text = separator === delimiter ? fileText : fileText.split(`${separator}"`).join(`${delimiter}"`);
   if (text.split(newline, IMPORT_LIMITS.rows + 3).length > IMPORT_LIMITS.rows + 2)
     refuse({ code: 'tooManyRows' });
 
@@ -31,13 +39,13 @@ export async function readTable(text: string, pace: Pace): Promise<Table> {
   let line = 1;
   let openQuoteLine = 0;
 
-  function takeChunk({ data, errors }: Papa.ParseResult<string[]>): void {
+  function appendChunk({ data, errors }: Papa.ParseResult<string[]>): void {
     const damaged = new Set(errors.map(({ row }) => row));
     data.forEach((cells, index) => {
       const breaks = mayBreakLines ? cells.join('').split(newline).length - 1 : 0;
       const isDamaged = damaged.has(index);
       if (isDamaged && breaks > 0) openQuoteLine ||= line;
-      if (cells.some(isFilled)) rows.push({ line, cells, isDamaged });
+      if (cells.some(isFilled)) rows.push({ line, cells, isDamaged, isHeading: looksLikeHeading(cells) });
       line += breaks + 1;
     });
   }
@@ -49,7 +57,7 @@ export async function readTable(text: string, pace: Pace): Promise<Table> {
       complete,
       chunkSize: CHUNK_LENGTH,
       chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
-        takeChunk(results);
+        appendChunk(results);
         parser.pause();
         void pace.rest(results.meta.cursor / text.length).then(() => parser.resume());
       },
@@ -57,11 +65,11 @@ export async function readTable(text: string, pace: Pace): Promise<Table> {
   });
   // The rows after such a mark were read as part of one cell, and would vanish.
   if (openQuoteLine) refuse({ code: 'openQuote', line: openQuoteLine });
-  return { rows, delimiter: delimiter.charAt(0) };
+  return { rows, delimiter, needsNormalization: text.normalize('NFKC') !== text };
 }
 
 /** Whether a row could be column names: several cells, none of them a number or a date. */
-export function looksLikeHeading(cells: readonly string[]): boolean {
+function looksLikeHeading(cells: readonly string[]): boolean {
   return !cells.some(isFigure) && cells.filter(isFilled).length >= 3;
 }
 
@@ -73,17 +81,22 @@ function isFigure(cell: string): boolean {
   return FIGURE.test(cell);
 }
 
-/** Papa's own guess is misled by titles and decimal commas; the right delimiter gives the widest heading. */
-function dialectOf(sample: string): { delimiter: string; newline: '\r' | '\n' } {
-  const tried = DELIMITERS.map((delimiter) => {
-    const { data, meta } = Papa.parse<string[]>(sample, { delimiter, preview: 30 });
-    const widthOf = (rows: string[][]) => Math.max(0, ...rows.map((cells) => cells.length));
-    const headingWidth = widthOf(data.filter(looksLikeHeading));
-    return { delimiter, meta, headingWidth, width: headingWidth ? 0 : widthOf(data) };
+/** Picks the separator that gives the widest header. Papa's own guess fails on title rows and decimal commas. */
+function detectDialect(sample: string): { separator: string; newline: '\r' | '\n' } {
+  const separators = SEPARATORS.filter((separator) => separator === ',' || sample.includes(separator));
+  const candidates = separators.map((separator) => {
+    const { data, meta } = Papa.parse<string[]>(sample, { delimiter: separator, preview: 30 });
+    const headers = data.filter(looksLikeHeading).map((cells) => cells.filter((cell) => /[^\s"]/.test(cell)));
+    const headerWidth = getMaxWidth(headers);
+    return { separator, meta, headerWidth, rowWidth: headerWidth ? 0 : getMaxWidth(data) };
   });
-  const { delimiter, meta } = tried.reduce((best, next) =>
-    (next.headingWidth - best.headingWidth || next.width - best.width) > 0 ? next : best,
+  const { separator, meta } = candidates.reduce((best, next) =>
+    (next.headerWidth - best.headerWidth || next.rowWidth - best.rowWidth) > 0 ? next : best,
   );
-  // Splitting at LF also serves CRLF and a mix of both, since cells are trimmed when read.
-  return { delimiter, newline: meta.linebreak === '\r' ? '\r' : '\n' };
+  // Splitting at LF also handles CRLF and mixed line endings, because cells are trimmed when read.
+  return { separator, newline: meta.linebreak === '\r' ? '\r' : '\n' };
+}
+
+function getMaxWidth(rows: string[][]): number {
+  return Math.max(0, ...rows.map((cells) => cells.length));
 }

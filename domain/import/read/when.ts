@@ -1,4 +1,3 @@
-import { remembered } from '../../remembered';
 import { HOUR_MS, marketClose, type Day, type Zone } from '../../time/zone';
 import type { Clock } from './dates';
 
@@ -14,32 +13,37 @@ export interface When {
   isLocal: boolean;
 }
 
-export type Timeline = (day: Day, clock: Clock | null) => When;
+// Daylight saving transitions occur at night, so the UTC offset at noon applies from 04:00 to 22:00.
+const STABLE_OFFSET_START_MS = 4 * HOUR_MS;
+const STABLE_OFFSET_END_MS = 22 * HOUR_MS;
 
-/** Places one file's dates and times. The zone is consulted once a day rather than once a row. */
-export function createTimeline(zone: Zone): Timeline {
-  const wholeDay = remembered((day: Day): When => ({
-    ms: Date.parse(marketClose(day)),
-    tradeDate: day,
-    stamp: Date.parse(day),
-    isLocal: false,
-  }));
-  const msAt = (day: Day, time: string) => Date.parse(zone.instantAt(day, time));
-  const midnights = remembered((day: Day) => ({
-    utc: Date.parse(day),
-    local: msAt(day, '12:00:00') - 12 * HOUR_MS,
-  }));
+/** Converts a time of day on one calendar day to a `When`. A null clock means that only the date is known. */
+export type ClockResolver = (clock: Clock | null) => When;
 
-  return (day, clock) => {
-    // Spreadsheets write a bare date as midnight.
-    if (!clock || (clock.ms === 0 && clock.offsetMs === null)) return wholeDay(day);
-    const { utc, local } = midnights(day);
-    const stamp = utc + clock.ms - (clock.offsetMs ?? 0);
+/** Queries `zone` once for the day instead of once per row. */
+export function createClockResolver(day: Day, zone: Zone): ClockResolver {
+  const utcMidnight = Date.parse(day);
+  let dateOnly: When | undefined;
+  let localMidnight: number | undefined;
+
+  return (clock) => {
+    // Spreadsheets write a date without a time as midnight.
+    if (!clock || (clock.ms === 0 && clock.offsetMs === null)) {
+      dateOnly ??= { ms: Date.parse(marketClose(day)), tradeDate: day, stamp: utcMidnight, isLocal: false };
+      return dateOnly;
+    }
+    const stamp = utcMidnight + clock.ms - (clock.offsetMs ?? 0);
     if (clock.offsetMs !== null) return { ms: stamp, tradeDate: undefined, stamp, isLocal: false };
 
-    // Clocks only ever change at night, so noon's offset holds for the rest of the day.
-    const isNight = clock.ms < 4 * HOUR_MS || clock.ms >= 22 * HOUR_MS;
-    const ms = isNight ? msAt(day, new Date(clock.ms).toISOString().slice(11, -1)) : local + clock.ms;
+    localMidnight ??= toEpochMs(zone, day, '12:00:00') - 12 * HOUR_MS;
+    const ms =
+      clock.ms >= STABLE_OFFSET_START_MS && clock.ms < STABLE_OFFSET_END_MS
+        ? localMidnight + clock.ms
+        : toEpochMs(zone, day, new Date(clock.ms).toISOString().slice(11, -1));
     return { ms, tradeDate: undefined, stamp, isLocal: true };
   };
+}
+
+function toEpochMs(zone: Zone, day: Day, time: string): number {
+  return Date.parse(zone.instantAt(day, time));
 }
