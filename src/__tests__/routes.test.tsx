@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as ExpoLinking from 'expo-linking';
 import { BackHandler, Linking, Modal, Platform } from 'react-native';
@@ -54,6 +55,25 @@ describe('routes', () => {
     expect(crashes.report).not.toHaveBeenCalled();
     expect(screen.getAllByText(expectedText)[0]).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['equity curve', '/insights', /^Cumulative P&L/],
+  ['strategy chart', '/review/week/2026-03-02', /^Vertical spread/],
+  ['payoff diagram', `/trade/${spread.id}`, /^Payoff at expiry/],
+])('the %s passes no NaN to a native view once it is laid out', async (_chart, url, name) => {
+  await launchSignedInApp([spread]);
+  await openRoute(url);
+  fireEvent(screen.getByRole('img', { name }), 'layout', { nativeEvent: { layout: { width: 320 } } });
+  await advanceTime();
+
+  const views = screen.getByRole('img', { name }).findAll(({ type }) => typeof type === 'string');
+  const geometry = inspect(
+    views.map(({ props }) => [props.d, props.style]),
+    { depth: null, maxArrayLength: null },
+  );
+  expect(geometry).toContain('320');
+  expect(geometry).not.toMatch(/NaN|Infinity/);
 });
 
 describe('a launch by deep link', () => {
