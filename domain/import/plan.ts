@@ -20,6 +20,8 @@ export interface ImportPlan {
   present: Trade[];
   /** In line order. */
   skipped: SkippedRow[];
+  /** The start of each skipped CSV row's text, by line. */
+  excerpts?: ReadonlyMap<number, string>;
   /** The rows that were read as fills. Any other row is in `skipped`. */
   fills: readonly { line: number; sourceKey?: string }[];
   /** Whether some time named no zone, so that the import's `zone` decided it. */
@@ -32,6 +34,11 @@ export function tradesToSave({ added, extended }: ImportPlan, journal: readonly 
   return added
     .map((trade) => ({ ...trade, updatedAt: versions.get(trade.id) ?? trade.updatedAt }))
     .concat(extended.map(({ after }) => after));
+}
+
+/** A row that was imported in part is both a fill and a skipped row, and counts once. */
+export function countRows({ fills, skipped }: ImportPlan): number {
+  return new Set([...fills, ...skipped].map(({ line }) => line)).size;
 }
 
 /** How much the import adds to the journal's realized P&L. */

@@ -9,7 +9,7 @@ import { ImportHalted, MAX_FILE_BYTES, refuse, type Answers, type Halt } from '.
 import { matchByHand } from './read/matching';
 import { recognize } from './read/sections';
 import { readStatement } from './read/statement';
-import { readTable } from './read/table';
+import { getExcerpts, readTable } from './read/table';
 
 export interface ImportOptions {
   /** Every trade of the journal, deleted ones too. */
@@ -48,8 +48,11 @@ async function planText(text: string, options: ImportOptions, pace: Pace): Promi
   if (start.startsWith('{')) return planRestore('backup', readBackup(text), options, pace);
 
   const table = await readTable(text, pace.part(0, 0.15));
-  const own = await readOwnCsv(table, answers, now, pace.part(0.15, 0.4));
-  if (own) return planRestore('executions', own, options, pace.part(0.4, 1));
+  const ownFile = await readOwnCsv(table, answers, now, pace.part(0.15, 0.4));
+  if (ownFile) {
+    const plan = await planRestore('executions', ownFile, options, pace.part(0.4, 1));
+    return { ...plan, excerpts: getExcerpts(table, plan.skipped) };
+  }
 
   const recognized = (!answers.columns && recognize(table.rows)) || matchByHand(table.rows, answers.columns);
   const { broker } = recognized;
@@ -57,5 +60,5 @@ async function planText(text: string, options: ImportOptions, pace: Pace): Promi
   const trades = await assembleTrades(statement, broker, options, pace.part(0.5, 1));
 
   const { fills, skipped, usedZone } = statement;
-  return { source: broker.name, ...trades, skipped, fills, usedZone };
+  return { source: broker.name, ...trades, skipped, excerpts: getExcerpts(table, skipped), fills, usedZone };
 }

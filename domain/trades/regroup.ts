@@ -7,9 +7,13 @@ import { firstLegs } from './netPrice';
 import { evaluateTrade } from './result';
 import type { Leg, Trade } from './schema';
 
-/** The first trade to save is the one that was being edited. */
-export type Regrouping =
-  { save: [Trade, ...Trade[]]; remove: Trade[]; fault?: undefined } | { fault: FaultCode };
+export interface RegroupChanges {
+  /** The first is the trade that the user started from. */
+  save: [Trade, ...Trade[]];
+  remove: Trade[];
+}
+
+export type Regrouping = (RegroupChanges & { fault?: undefined }) | { fault: FaultCode };
 
 /** Makes one trade of several on the same ticker. Legs on the same contract and side become one. */
 export function mergeTrades(target: Trade, others: readonly Trade[], newId: NewId): Regrouping {
@@ -44,6 +48,12 @@ export function splitTrade(trade: Trade, legIds: readonly string[], newId: NewId
   const kept = trade.legs.filter(({ id }) => !legIds.includes(id));
   if (moved.length === 0 || kept.length === 0) return { fault: 'noLegs' };
   return { save: [withLegs(trade, kept), { ...withLegs(trade, moved), id: newId(), notes: '' }], remove: [] };
+}
+
+/** Returns the changes that restore `originals` and delete any trade that `changes` created. */
+export function revertRegrouping(originals: readonly Trade[], changes: RegroupChanges) {
+  const createdTrades = changes.save.filter((trade) => !originals.some(({ id }) => id === trade.id));
+  return { save: originals, remove: createdTrades.map(withoutSourceKeys) };
 }
 
 /** Strategy, stop and target describe the first legs, so they stay only while those are the same contracts. */

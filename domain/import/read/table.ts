@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type { Pace } from '../../pace';
+import { firstIndexWhere } from '../../search';
 import { IMPORT_LIMITS, refuse } from '../problems';
 
 export interface TableRow {
@@ -24,6 +25,7 @@ export interface Table {
 const SEPARATORS = [', ', ',', '; ', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16_000;
 const CHUNK_LENGTH = 100_000;
+const EXCERPT_LENGTH = 120;
 const FIGURE = /\d\d|^\W*\d/;
 
 export async function readTable(fileText: string, pace: Pace): Promise<Table> {
@@ -66,6 +68,16 @@ export async function readTable(fileText: string, pace: Pace): Promise<Table> {
   // The rows after such a mark were read as part of one cell, and would vanish.
   if (openQuoteLine) refuse({ code: 'openQuote', line: openQuoteLine });
   return { rows, delimiter, needsNormalization: text.normalize('NFKC') !== text };
+}
+
+/** Returns the first filled cells of each row in `selection` as one line of text, keyed by line number. */
+export function getExcerpts({ rows }: Table, selection: readonly { line: number }[]): Map<number, string> {
+  return new Map(
+    selection.map(({ line }) => {
+      const cells = rows[firstIndexWhere(rows, (row) => row.line >= line)]?.cells ?? [];
+      return [line, cells.filter(isFilled).join(' · ').slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')];
+    }),
+  );
 }
 
 /** Whether a row could be column names: several cells, none of them a number or a date. */

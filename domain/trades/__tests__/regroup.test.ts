@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getExecutions, IMPORT_TIME, summarizeTrades } from '../../../test/support/importJournal';
 import { close, leg, open, trade } from '../../../test/support/trades';
 import { LIMITS } from '../../limits';
-import { mergeTrades, splitTrade } from '../regroup';
+import { mergeTrades, revertRegrouping, splitTrade } from '../regroup';
 import { findFaults } from '../validate';
 
 const createShortPut = () => leg('sell put 100', open(1, 3), close(1, 1));
@@ -107,6 +107,11 @@ describe('splitTrade', () => {
 
   test('the stop of the whole spread is cleared on both parts', () => {
     expect(splitOffLongPut().map(({ plannedStop }) => plannedStop)).toEqual([null, null]);
+  });
+
+  test('reverting restores the original and removes the new trade', () => {
+    const changes = splitTrade(spread, [legIds[1]], randomUUID);
+    expect(revertRegrouping([spread], changes)).toEqual({ save: [spread], remove: [changes.save[1]] });
   });
 
   test.each([
