@@ -60,7 +60,7 @@ test('a double tap on Save stores one trade', async ({ page, user }) => {
   await getButton(page, 'Save').dblclick();
 
   await expect.poll(async () => (await user.pull()).profile.xp).toBe(20);
-  expect((await user.pull()).trades).toHaveLength(1);
+  expect(await user.pull()).toMatchObject({ trades: [{ ticker: 'AAPL' }], conflicts: [] });
 });
 
 test('a German keypad types decimals with a comma', async ({ addDevice }) => {

@@ -134,14 +134,18 @@ test('an expired position is settled in three taps from the Dashboard', async ({
   await expectResult(page, 'Closed · Win', '+$300.00');
 });
 
-test('an expiry can be undone', async ({ page }) => {
+test('an expiry can be undone after it has synced, without a conflict', async ({ page, user }) => {
   await logOptionTrade(page, SHORT_PUT);
   await tapButton(page, 'Expired');
   await saveSheet(page, 'Expired');
+  await expect
+    .poll(() => user.pull(), { intervals: [100] })
+    .toMatchObject({ trades: [{ status: 'closed' }] });
 
   await tapButton(page, 'Undo');
 
   await expectResult(page, 'Open', '$0.00');
+  await expect.poll(() => user.pull()).toMatchObject({ trades: [{ status: 'open' }], conflicts: [] });
 });
 
 test('the form shows the payoff of two condors sold for 1.50', async ({ page }) => {

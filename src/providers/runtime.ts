@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext } from 'react';
 import { createAccount } from '@/account/account';
@@ -21,8 +21,10 @@ export function createRuntime(ports: Ports) {
     connectivity,
     newId: randomUUID,
   });
-  // Reads and writes of the journal are local, so nothing may pause for want of a connection.
-  const always = { networkMode: 'always', retry: false, gcTime: 0 } as const;
-  const queries = new QueryClient({ defaultOptions: { queries: always, mutations: always } });
+  // With the default scheduler, setTimeout, a second tap can arrive before isPending has disabled a button.
+  notifyManager.setScheduler(queueMicrotask);
+  // Journal reads and writes are local, so they must not pause while offline.
+  const defaults = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+  const queries = new QueryClient({ defaultOptions: { queries: defaults, mutations: defaults } });
   return { ports, connectivity, account, queries };
 }

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACE, themedStyles, TOUCH_SIZE, useTheme } from '@/theme';
 import { InSheet } from './Sheet';
 import { Text } from './Text';
@@ -39,7 +40,7 @@ export function Field({ label, width, isInvalid, hidesLabel, onFocus, onBlur, ..
         aria-invalid={isInvalid}
         autoCorrect={false}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={hidesLabel ? 1.3 : 2}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         {...input}
@@ -55,7 +56,7 @@ export function Field({ label, width, isInvalid, hidesLabel, onFocus, onBlur, ..
           styles.input,
           (!input.value || input.multiline) && styles.regular,
           input.multiline && styles.multiline,
-          !hidesLabel && { paddingTop: SPACE.sm + type.caption.lineHeight * scale },
+          hidesLabel ? styles.gridCell : { paddingTop: SPACE.sm + type.caption.lineHeight * scale },
         ]}
       />
       {!hidesLabel && (
@@ -96,8 +97,9 @@ export function PickerField({ label, width, isInvalid, value, placeholder, onPre
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <Text role="alert" aria-live="polite" variant="label" tone="loss">
+    <Text role="alert" variant="label" tone="loss">
       {message}
     </Text>
   );
@@ -131,6 +133,7 @@ const useStyles = themedStyles(({ colors, radius, type }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  gridCell: { paddingLeft: SPACE.sm, paddingRight: 2 },
   regular: { fontFamily: type.body.fontFamily },
   multiline: { minHeight: 132, maxHeight: 240, textAlignVertical: 'top' },
   floatingLabel: {

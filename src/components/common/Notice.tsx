@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACE, themedStyles, tint, useTheme } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './glyphs';
@@ -7,6 +8,8 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const ICONS = { primary: 'info', caution: 'warning', loss: 'error', gain: 'check_circle' } as const;
+
+const MIN_MESSAGE_WIDTH = 180;
 
 interface NoticeProps {
   message: string;
@@ -18,13 +21,11 @@ interface NoticeProps {
 export function Notice({ message, tone = 'primary', icon = ICONS[tone], action }: NoticeProps) {
   const styles = useStyles();
   const backgroundColor = tint(useTheme().colors[tone], 0.12);
+  const { fontScale } = useWindowDimensions();
+  useAnnouncement(tone === 'loss' ? message : null);
   return (
-    <View
-      role={tone === 'loss' ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor }]}
-    >
-      <Row align="flex-start" style={styles.message}>
+    <View role={tone === 'loss' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
+      <Row align="flex-start" style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} size={20} tone={tone} />
         <Text>{message}</Text>
       </Row>
@@ -43,5 +44,5 @@ const useStyles = themedStyles(({ radius }) => ({
     paddingHorizontal: SPACE.md,
     borderRadius: radius.control,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: SPACE.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.md },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { periodAfter, periodBefore, type DayRange, type Period } from '@domain/time/periods';
 import { useToday } from '@/hooks/useJournal';
 import { formatPeriod } from '@/lib/dates';
+import { SPACE } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -27,7 +28,7 @@ export function PeriodStepper({ period, range, onChange, children }: PeriodStepp
         label={t('common.earlier')}
         onPress={() => onChange(periodBefore(period, range))}
       />
-      <Row fills wraps style={styles.title}>
+      <Row fills wraps gap="xs" style={styles.title}>
         <Text variant="strong">{formatPeriod(period, range)}</Text>
         {children}
       </Row>
@@ -42,4 +43,4 @@ export function PeriodStepper({ period, range, onChange, children }: PeriodStepp
   );
 }
 
-const styles = StyleSheet.create({ title: { justifyContent: 'center', rowGap: 0 } });
+const styles = StyleSheet.create({ title: { justifyContent: 'center', paddingVertical: SPACE.xs } });

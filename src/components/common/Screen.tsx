@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { goBack } from '@/lib/navigation';
@@ -21,11 +21,15 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
+const MIN_TITLE_WIDTH = 100;
+const MAX_TITLE_SCALE = 1.4;
+
 /** The page and its header. Put a `Scroll` or a list inside, and a `Footer` after it. */
 export function Screen({ title, subtitle, exit, onExit = goBack, toggle, actions, children }: ScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -40,17 +44,19 @@ export function Screen({ title, subtitle, exit, onExit = goBack, toggle, actions
             />
           )}
           <Row fills wraps spreads style={styles.tight}>
-            <Row wraps align="baseline" style={styles.titles}>
+            <View
+              style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE) }]}
+            >
               <Text
                 role="heading"
                 variant="title"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
                 style={isNarrow && styles.narrowTitle}
               >
                 {title}
               </Text>
               {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-            </Row>
+            </View>
             <Row style={[styles.tight, !actions && styles.inset]}>
               {toggle}
               {actions}
@@ -73,7 +79,13 @@ const useStyles = themedStyles(({ colors, pageShade }) => ({
     paddingLeft: SPACE.lg,
   },
   headerWithExit: { paddingLeft: SPACE.xs },
-  titles: { flexGrow: 1, flexBasis: 100, rowGap: 0 },
+  titles: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.sm,
+  },
   narrowTitle: { fontSize: 19 },
   inset: { marginRight: SPACE.sm },
   tight: { gap: 0 },

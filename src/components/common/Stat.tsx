@@ -55,7 +55,7 @@ function spokenAsOne({ label, value, note }: StatProps) {
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
   stat: { flexGrow: 1, maxWidth: '100%' },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { flexGrow: 0, minWidth: '45%' },
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   factLabel: { flexGrow: 1, flexBasis: 140 },
 });

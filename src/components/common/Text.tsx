@@ -20,4 +20,4 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   );
 }
 
-const useStyles = themedStyles(({ type }) => ({ ...type, base: { flexShrink: 1 } }));
+const useStyles = themedStyles(({ type }) => ({ ...type, base: { flexShrink: 1, maxWidth: '100%' } }));

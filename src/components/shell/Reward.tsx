@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Icon, Text } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { dotted } from '@/lib/lists';
 import { useOverlayStore } from '@/stores/overlayStore';
 import { ROUND, SPACE, themedStyles, tint } from '@/theme';
@@ -17,16 +17,16 @@ export function Reward() {
   const message =
     reward && dotted(t('common.xpGain', reward), reward.level !== null && t('common.levelReached', reward));
 
+  useAnnouncement(message);
   useEffect(() => {
-    if (!reward || !message) return;
-    AccessibilityInfo.announceForAccessibility(message);
+    if (!reward) return;
     const timer = setTimeout(() => useOverlayStore.setState({ reward: null }), DURATION_MS);
     return () => clearTimeout(timer);
-  }, [reward, message]);
+  }, [reward]);
 
   if (!reward) return null;
   return (
-    <Animated.View role="status" entering={FadeInUp} style={styles.pill}>
+    <Animated.View role="status" entering={FadeInDown} style={styles.pill}>
       <Icon name={reward.level === null ? 'bolt' : 'military_tech'} size={20} tone="onPrimary" />
       <Text variant="strong" tone="onPrimary">
         {message}

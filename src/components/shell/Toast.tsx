@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Column, IconButton, Text } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { showToast, useOverlayStore } from '@/stores/overlayStore';
 import { SPACE, themedStyles, tint } from '@/theme';
 
@@ -12,9 +13,9 @@ export function Toast() {
   const styles = useStyles();
   const toast = useOverlayStore((overlays) => overlays.toast);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => showToast(null), DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
