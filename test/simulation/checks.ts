@@ -40,43 +40,63 @@ export function checkDevice(journal: Journal, server: PullPage): Breach[] {
 /** What the server holds accounts for everything that people did. */
 export function checkHistory(history: History, server: PullPage): Breach[] {
   return [
-    ...lostVersions(history, server).map((detail): Breach => ({ rule: 'lost', detail })),
-    ...falseConflicts(history, server).map((detail): Breach => ({ rule: 'falseConflict', detail })),
+    ...findLostVersions(history, server).map((detail): Breach => ({ rule: 'lost', detail })),
+    ...findFalseConflicts(history, server).map((detail): Breach => ({ rule: 'falseConflict', detail })),
     ...progressFaults(history, server).map((detail): Breach => ({ rule: 'progress', detail })),
   ];
 }
 
-/** Every confirmed save is current, kept as a conflict, discarded by choice, or under one that is. */
-function lostVersions({ versions, discarded }: History, server: PullPage): string[] {
+/** Finds confirmed saves that are not current, kept as a conflict, discarded by the user, or superseded. */
+function findLostVersions(history: History, server: PullPage): string[] {
+  const { versions, discarded } = history;
   const accounted = new Set([
     ...server.trades.map(({ notes }) => notes),
     ...server.conflicts.flatMap(({ version }) => version?.notes ?? []),
     ...discarded,
   ]);
-  // A Set's iterator also visits what is added on the way.
+  // A Set's iterator also visits elements added during iteration.
   for (const marker of accounted) {
     const version = versions.get(marker);
     if (!version) continue;
     accounted.add(version.editOf).add(version.alsoReplaces);
-    // Two deletes of a trade say the same, so either stands for both.
-    for (const [other, { tradeId, deleted }] of versions) {
-      if (version.deleted && deleted && tradeId === version.tradeId) accounted.add(other);
-    }
+    for (const equivalent of getEquivalentMarkers(history, marker)) accounted.add(equivalent);
   }
   return [...versions.keys()].filter((marker) => !accounted.has(marker));
 }
 
-/** No conflict sets a version against an edit made on top of it. */
-function falseConflicts({ versions }: History, server: PullPage): string[] {
-  function isUnder(earlier: string, later: string): boolean {
-    const version = versions.get(later);
-    if (!version || version.mayClashWithBase || version.mayRecur) return false;
-    return version.editOf === earlier ? !versions.get(earlier)?.mayRecur : isUnder(earlier, version.editOf);
-  }
+/** Finds conflicts between a version and an edit made on top of it. */
+function findFalseConflicts(history: History, server: PullPage): string[] {
   return server.conflicts.flatMap(({ tradeId, version }) => {
-    const [lost, won] = [version?.notes ?? '', server.trades.find(({ id }) => id === tradeId)?.notes ?? ''];
-    return isUnder(lost, won) || isUnder(won, lost) ? `${lost} against ${won}` : [];
+    const loser = version?.notes ?? '';
+    const winner = server.trades.find(({ id }) => id === tradeId)?.notes ?? '';
+    const isSequential = getEquivalentMarkers(history, loser).every((first) =>
+      getEquivalentMarkers(history, winner).every(
+        (second) => isAncestor(history, first, second) || isAncestor(history, second, first),
+      ),
+    );
+    return isSequential ? `${loser} against ${winner}` : [];
   });
+}
+
+/** Whether `descendant` derives from `ancestor` only through edits that cannot conflict with their base. */
+function isAncestor(history: History, ancestor: string, descendant: string): boolean {
+  const version = history.versions.get(descendant);
+  if (!version || version.mayClashWithBase || version.mayRecur) return false;
+  const { editOf, alsoReplaces } = version;
+  // A form saved over the device's own later change, such as a merge, inherits that change's conflict.
+  if (alsoReplaces && alsoReplaces !== editOf && !isAncestor(history, editOf, alsoReplaces)) return false;
+  return editOf === ancestor
+    ? !history.versions.get(ancestor)?.mayRecur
+    : isAncestor(history, ancestor, editOf);
+}
+
+/** The server merges concurrent deletes of a trade into one tombstone, so it can represent any of them. */
+function getEquivalentMarkers({ versions }: History, marker: string): string[] {
+  const version = versions.get(marker);
+  if (!version?.deleted) return [marker];
+  return [...versions]
+    .filter(([, other]) => other.deleted && other.tradeId === version.tradeId)
+    .map(([otherMarker]) => otherMarker);
 }
 
 function progressFaults({ xpCauses, days }: History, { xpEvents, journalDays, profile }: PullPage): string[] {
