@@ -97,6 +97,14 @@ describe('trade form', () => {
     expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe('Shares');
   });
 
+  test('a field error is announced to the screen reader', async () => {
+    await launchSignedInApp();
+    await pressControl('Log trade');
+    await pressControl('Save');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a ticker');
+  });
+
   test('a full disk shows an error and keeps the input', async () => {
     const { disk } = await launchSignedInApp();
     disk.refuses = (call) => call === 'write';
@@ -154,6 +162,39 @@ describe('analysis', () => {
     act(() => listener({ isConnected: true, isInternetReachable: true }));
     await advanceTime();
     expect(screen.getByRole('button', { name: 'Analyze (1 credit)' })).toBeEnabled();
+  });
+});
+
+describe('files', () => {
+  test('a picked CSV file is imported and reaches the server', async () => {
+    const csv = 'Date,Symbol,Side,Quantity,Price\n2026-03-02,MSFT,Buy,10,400\n2026-03-03,MSFT,Sell,10,410\n';
+    const { files, user } = await launchSignedInApp();
+    files.pick.mockResolvedValue({ name: 'trades.csv', size: csv.length, text: async () => csv });
+    await openRoute('/import');
+    await pressControl('Choose a file');
+    await pressControl('Import 1 trade');
+
+    expect(screen.getByText('1 trade imported')).toBeOnTheScreen();
+    expect(user.pull().trades).toMatchObject([{ ticker: 'MSFT', realizedPnl: '100' }]);
+  });
+
+  test('an export is passed to the share sheet', async () => {
+    const { files } = await launchSignedInApp([createWinningTrade()]);
+    await openRoute('/export');
+    await pressControl('Share 1 trade');
+
+    expect(files.share.mock.calls).toMatchObject([
+      [{ mimeType: 'text/csv', text: expect.stringContaining('AAPL') }],
+    ]);
+  });
+
+  test('Share stays enabled when the share sheet never settles, as after a cancelled target on iOS', async () => {
+    const { files } = await launchSignedInApp([createWinningTrade()]);
+    files.share.mockReturnValue(new Promise(() => {}));
+    await openRoute('/export');
+    await pressControl('Share 1 trade');
+
+    expect(screen.getByRole('button', { name: 'Share 1 trade' })).toBeEnabled();
   });
 });
 
