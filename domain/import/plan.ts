@@ -20,8 +20,8 @@ export interface ImportPlan {
   present: Trade[];
   /** In line order. */
   skipped: SkippedRow[];
-  /** The start of each skipped CSV row's text, by line. */
-  excerpts?: ReadonlyMap<number, string>;
+  /** Returns the start of the CSV row at `line`. Absent for a backup. */
+  getExcerpt?(line: number): string;
   /** The rows that were read as fills. Any other row is in `skipped`. */
   fills: readonly { line: number; sourceKey?: string }[];
   /** Whether some time named no zone, so that the import's `zone` decided it. */

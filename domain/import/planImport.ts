@@ -9,7 +9,7 @@ import { ImportHalted, MAX_FILE_BYTES, refuse, type Answers, type Halt } from '.
 import { matchByHand } from './read/matching';
 import { recognize } from './read/sections';
 import { readStatement } from './read/statement';
-import { getExcerpts, readTable } from './read/table';
+import { readTable } from './read/table';
 
 export interface ImportOptions {
   /** Every trade of the journal, deleted ones too. */
@@ -41,24 +41,28 @@ export async function planImport(
 }
 
 async function planText(text: string, options: ImportOptions, pace: Pace): Promise<ImportPlan> {
-  const { now, zone = NEW_YORK, answers = {} } = options;
-  const start = text.trimStart().slice(0, 1000);
-  if (start === '') refuse({ code: 'empty' });
-  if (/^(PK\x03|%PDF)|\0.?\0/.test(start)) refuse({ code: 'notText' });
-  if (start.startsWith('{')) return planRestore('backup', readBackup(text), options, pace);
+  const prefix = text.trimStart().slice(0, 1000);
+  if (prefix === '') refuse({ code: 'empty' });
+  if (/^(PK\x03|%PDF)|\0.?\0/.test(prefix)) refuse({ code: 'notText' });
+  if (prefix.startsWith('{')) return planRestore('backup', readBackup(text), options, pace);
 
-  const table = await readTable(text, pace.part(0, 0.15));
-  const ownFile = await readOwnCsv(table, answers, now, pace.part(0.15, 0.4));
-  if (ownFile) {
-    const plan = await planRestore('executions', ownFile, options, pace.part(0.4, 1));
-    return { ...plan, excerpts: getExcerpts(table, plan.skipped) };
-  }
+  const { ownFile, broker, statement, getExcerpt } = await readCsv(text, options, pace.part(0, 0.5));
+  if (ownFile)
+    return { ...(await planRestore('executions', ownFile, options, pace.part(0.5, 1))), getExcerpt };
 
-  const recognized = (!answers.columns && recognize(table.rows)) || matchByHand(table.rows, answers.columns);
-  const { broker } = recognized;
-  const statement = await readStatement(table, recognized, { answers, zone, now }, pace.part(0.15, 0.5));
   const trades = await assembleTrades(statement, broker, options, pace.part(0.5, 1));
-
   const { fills, skipped, usedZone } = statement;
-  return { source: broker.name, ...trades, skipped, excerpts: getExcerpts(table, skipped), fills, usedZone };
+  return { source: broker.name, ...trades, skipped, getExcerpt, fills, usedZone };
+}
+
+/** Reads the app's own CSV or a broker's. The parsed cells are not returned, so their memory can be freed. */
+async function readCsv(text: string, { now, zone = NEW_YORK, answers = {} }: ImportOptions, pace: Pace) {
+  const table = await readTable(text, pace.part(0, 0.3));
+  const { rows, getExcerpt } = table;
+  const ownFile = await readOwnCsv(table, answers, now, pace.part(0.3, 1));
+  if (ownFile) return { ownFile, getExcerpt };
+
+  const recognized = (!answers.columns && recognize(rows)) || matchByHand(rows, answers.columns);
+  const statement = await readStatement(table, recognized, { answers, zone, now }, pace.part(0.3, 1));
+  return { broker: recognized.broker, statement, getExcerpt };
 }

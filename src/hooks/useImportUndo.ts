@@ -10,16 +10,15 @@ import {
 } from '@domain/import/lastImport';
 import { undoImport, type ImportTrace } from '@domain/import/undo';
 import { showToast } from '@/stores/overlayStore';
+import { queryKeys } from './queryKeys';
 import { useErrorToast } from './useErrorText';
 import { usePorts } from './useRuntime';
 import { useSession } from './useSession';
 
-const LAST_IMPORT_KEY = ['lastImport'];
-
 /** The import that can be undone on this device, if any. */
 export function useLastImport(): LastImport | null {
   const { journal } = useSession();
-  return useQuery({ queryKey: LAST_IMPORT_KEY, queryFn: () => readLastImport(journal) }).data ?? null;
+  return useQuery({ queryKey: queryKeys.lastImport(), queryFn: () => readLastImport(journal) }).data ?? null;
 }
 
 /** Returns a function that stores what an undo needs. It never rejects, because the import itself is saved. */
@@ -59,6 +58,6 @@ function useRefreshAfter(): (write: Promise<void>) => Promise<void> {
   const queryClient = useQueryClient();
   return async (write) => {
     await write.catch((error: unknown) => crashes.report(error, 'storage'));
-    await queryClient.invalidateQueries({ queryKey: LAST_IMPORT_KEY });
+    await queryClient.invalidateQueries({ queryKey: queryKeys.lastImport() });
   };
 }

@@ -12,8 +12,9 @@ import { linkRows } from '../fills/link';
 import { createSourceKeyAssigner } from '../fills/sourceKey';
 import type { ImportPlan, KnownTrade } from '../plan';
 import type { Statement } from '../read/statement';
+import { toSeconds } from '../seconds';
 import { bookBatch } from './batch';
-import { effectiveMs, flagTouched } from './corporateActions';
+import { getEffectiveSeconds, flagTouched } from './corporateActions';
 import type { Book, Draft, Run } from './draft';
 import { loadTrade, type KnownFill } from './journal';
 import { sortOldestFirst, splitIntoBatches } from './orders';
@@ -21,44 +22,34 @@ import { withinLimits } from './oversize';
 
 type Assembled = Pick<ImportPlan, 'added' | 'extended' | 'present'>;
 
-/** Turns a statement's new fills into trades, adding to its skipped rows those that can't be booked. */
+/** Turns the new fills of `statement` into trades, and adds those that cannot be booked to its skipped rows. */
 export async function assembleTrades(
   statement: Statement,
   broker: Broker,
   { journal, now }: { journal: readonly KnownTrade[]; now: Date },
   pace: Pace,
 ): Promise<Assembled> {
-  // A fill is named as its own row states it, before other rows can change it.
+  // Source keys are assigned before linking, so that a key depends only on its own row.
   statement.fills = sortOldestFirst(statement.fills, broker);
   await pace.part(0, 0.15).each(statement.fills, createSourceKeyAssigner(broker.name));
   linkRows(statement);
 
   const { skipped, unreadPurchases } = statement;
-  const run: Run = { nowMs: now.getTime(), takenStems: new Set(), changed: [], skipped, unreadPurchases };
-  const bookOf = remembered((_ticker: string): Book => ({ positions: new Map(), run }));
-  const known = new Map<string, KnownFill>();
+  const nowSeconds = toSeconds(now.getTime());
+  const run: Run = { nowSeconds, takenStems: new Set(), changed: [], skipped, unreadPurchases };
+  const getBook = remembered((_ticker: string): Book => ({ positions: new Map(), run }));
+  const knownFills = new Map<string, KnownFill>();
   await pace
     .part(0.15, 0.3)
-    .each(journal, (each) => loadTrade(each, broker.name, known, bookOf(each.trade.ticker)));
+    .each(journal, (version) => loadTrade(version, broker.name, knownFills, getBook(version.trade.ticker)));
 
-  const present = new Set<Trade>();
-  const fresh = statement.fills.filter((fill) => {
-    const earlier = known.size > 0 && known.get(fill.sourceKey);
-    if (!earlier) return true;
-    const live = earlier.holders.filter(({ deleted }) => !deleted);
-    for (const { trade } of live) present.add(trade);
-    fill.isResumed = true;
-    fill.left = min(earlier.left ?? 0n, fill.quantity);
-    if (live.length === 0 && fill.left === 0n) statement.skipped.push({ line: fill.line, reason: 'deleted' });
-    return fill.left > 0n;
-  });
-  await bookAll(fresh, statement.corporateActions, bookOf, pace.part(0.3, 0.8));
+  const { newFills, present } = excludeKnownFills(statement, knownFills);
+  await bookAll(newFills, statement.corporateActions, getBook, pace.part(0.3, 0.8));
 
   const added: Trade[] = [];
   const extended: Assembled['extended'] = [];
   const updatedAt = now.toISOString();
-  const drafts = run.changed.sort(compareByTime);
-  await pace.part(0.8, 1).each(drafts, (draft) => {
+  await pace.part(0.8, 1).each(run.changed.sort(compareByTime), (draft) => {
     withinLimits(draft.legs).forEach((legs, index) => {
       const before = index === 0 ? draft.before : null;
       const trade = before ? withLegs(before, legs) : newTrade(draft, legs, updatedAt);
@@ -73,20 +64,40 @@ export async function assembleTrades(
   return { added, extended, present: [...present] };
 }
 
+/** Returns the fills with a quantity left to book, and the trades that already hold the others. */
+function excludeKnownFills({ fills, skipped }: Statement, knownFills: Map<string, KnownFill>) {
+  const present = new Set<Trade>();
+  if (knownFills.size === 0) return { newFills: fills, present };
+
+  const newFills = fills.filter((fill) => {
+    const knownFill = knownFills.get(fill.sourceKey);
+    if (!knownFill) return true;
+    const liveHolders = knownFill.holders.filter(({ deleted }) => !deleted);
+    for (const { trade } of liveHolders) present.add(trade);
+    fill.isResumed = true;
+    fill.left = min(knownFill.left ?? 0n, fill.quantity);
+    if (liveHolders.length === 0 && fill.left === 0n) skipped.push({ line: fill.line, reason: 'deleted' });
+    return fill.left > 0n;
+  });
+  return { newFills, present };
+}
+
 async function bookAll(
   fills: Fill[],
   actions: CorporateAction[],
   bookOf: (ticker: string) => Book,
   pace: Pace,
 ) {
-  const waiting = actions.map((action) => ({ action, ms: effectiveMs(action) })).sort((a, b) => b.ms - a.ms);
-  function applyActionsUntil(ms: number): void {
-    for (let next; (next = waiting[waiting.length - 1]) && next.ms <= ms; waiting.pop())
+  const waiting = actions
+    .map((action) => ({ action, seconds: getEffectiveSeconds(action) }))
+    .sort((a, b) => b.seconds - a.seconds);
+  function applyActionsUntil(seconds: number): void {
+    for (let next; (next = waiting[waiting.length - 1]) && next.seconds <= seconds; waiting.pop())
       flagTouched(next.action, bookOf(next.action.ticker));
   }
 
   await pace.each(splitIntoBatches(fills), (batch) => {
-    if (waiting.length > 0) applyActionsUntil(batch[0].ms);
+    if (waiting.length > 0) applyActionsUntil(batch[0].seconds);
     bookBatch(batch, bookOf(batch[0].contract.ticker));
   });
   applyActionsUntil(Infinity);

@@ -17,17 +17,14 @@ export function bookBatch(batch: Fills, book: Book): void {
     accountFor(first, book);
     return;
   }
-  const tradingFills = batch.some(hasEvent) ? batch.filter(({ event }) => !event) : batch;
+  const tradingFills = batch.filter(({ event }) => !event);
   const orders = splitIntoOrders(tradingFills);
   orders.forEach((order, index) => bookOrder(order, book, orders[index + 1]));
-  if (tradingFills !== batch) bookEvents(batch, book);
-  // Within a day or a second, a file may list a close before its open.
-  tradingFills.forEach((fill) => fill.left > 0n && bookSingleFill(fill, book));
+  const hasEvents = tradingFills.length < batch.length;
+  if (hasEvents) bookEvents(batch, book);
+  // Within a day or a second, a file may list a close before the open or the delivery that it closes.
+  if (hasEvents || orders.length > 1) tradingFills.forEach((fill) => bookSingleFill(fill, book));
   batch.forEach((fill) => accountFor(fill, book));
-}
-
-function hasEvent({ event }: Fill): boolean {
-  return event !== undefined;
 }
 
 function bookSingleFill(fill: Fill, book: Book): void {

@@ -63,6 +63,6 @@ function coveredBy(opens: Fills, book: Book): Draft | undefined {
   })?.draft;
 }
 
-function canJoin({ ms }: Fill, { draft, leg, openedMs }: Position, side: Fill['side']): boolean {
-  return leg.side === side && openedMs <= ms && draft.standing === 'own' && !draft.needsAttention;
+function canJoin({ seconds }: Fill, { draft, leg, openedSeconds }: Position, side: Fill['side']): boolean {
+  return leg.side === side && openedSeconds <= seconds && draft.standing === 'own' && !draft.needsAttention;
 }

@@ -12,7 +12,7 @@ export interface Draft {
   /** Who may close it: this broker's fills, those only when nothing of their own is open, or none. */
   standing: 'own' | 'handLogged' | 'deleted';
   /** Of its first fill. */
-  ms: number;
+  seconds: number;
   /** Empty until it takes a fill. */
   idStem: string;
   idsUsed: number;
@@ -28,13 +28,13 @@ export interface Position {
   draft: Draft;
   leg: Leg;
   held: Units;
-  openedMs: number;
-  lastMs: number;
+  openedSeconds: number;
+  lastSeconds: number;
 }
 
 /** What all the books of one import share. */
 export interface Run {
-  nowMs: number;
+  nowSeconds: number;
   takenStems: Set<string>;
   /** Every trade that was started or changed. */
   changed: Draft[];
@@ -48,13 +48,13 @@ export interface Book {
   run: Run;
 }
 
-export function newDraft(ticker: string, ms: number): Draft {
+export function newDraft(ticker: string, seconds: number): Draft {
   return {
     ticker,
     legs: [],
     before: null,
     standing: 'own',
-    ms,
+    seconds,
     idStem: '',
     idsUsed: 0,
     isChanged: false,
@@ -73,7 +73,8 @@ export function addPosition(book: Book, name: string, position: Position): void 
   if (!positions) return void book.positions.set(name, [position]);
   const newest = positions[positions.length - 1];
   positions.push(position);
-  if (newest && newest.openedMs > position.openedMs) positions.sort((a, b) => a.openedMs - b.openedMs);
+  if (newest && newest.openedSeconds > position.openedSeconds)
+    positions.sort((a, b) => a.openedSeconds - b.openedSeconds);
 }
 
 export function removePosition(book: Book, name: string, position: Position): void {

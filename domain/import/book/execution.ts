@@ -2,6 +2,7 @@ import { unitsText, type Units } from '../../money/decimal';
 import { marketClose } from '../../time/zone';
 import type { Execution } from '../../trades/schema';
 import type { Fill } from '../fills/fill';
+import { parseSeconds, toInstant } from '../seconds';
 import { markChanged, type Book, type Draft, type Position } from './draft';
 import { deriveIdStem, numberedId } from './ids';
 
@@ -15,7 +16,7 @@ export function writeExecution(
 ): Execution {
   const { draft } = position;
   const { event, tradeDate, left } = fill;
-  const ms = Math.min(event ? eventTime(fill, position) : fill.ms, book.run.nowMs);
+  const seconds = Math.min(event ? eventTime(fill, position) : fill.seconds, book.run.nowSeconds);
   const isWhole = quantity === fill.quantity;
   const execution: Execution = {
     id: nextId(book, draft, fill),
@@ -23,13 +24,13 @@ export function writeExecution(
     quantity: isWhole ? fill.quantityText : unitsText(quantity),
     price: fill.priceText,
     fees: isWhole ? fill.feesText : unitsText(feesOn(fill, left) - feesOn(fill, left - quantity)),
-    executedAt: new Date(ms).toISOString(),
+    executedAt: toInstant(seconds),
     sourceKey: fill.sourceKey,
   };
   if (event) execution.event = event;
   if (tradeDate) execution.tradeDate = tradeDate;
   if (fill.isIncomplete) draft.isIncomplete = true;
-  if (ms > position.lastMs) position.lastMs = ms;
+  if (seconds > position.lastSeconds) position.lastSeconds = seconds;
 
   fill.left = isWhole ? 0n : left - quantity;
   fill.lastExecution = execution;
@@ -52,7 +53,7 @@ function feesOn({ fees, quantity }: Fill, part: Units): Units {
 }
 
 /** An expiry is at the market's close, or at the leg's last fill where that came later. */
-function eventTime({ ms, event, tradeDate }: Fill, { lastMs }: Position): number {
-  if (!tradeDate || (event !== 'expiry' && event !== 'settlement')) return ms;
-  return Math.max(Date.parse(marketClose(tradeDate)), lastMs);
+function eventTime({ seconds, event, tradeDate }: Fill, { lastSeconds }: Position): number {
+  if (!tradeDate || (event !== 'expiry' && event !== 'settlement')) return seconds;
+  return Math.max(parseSeconds(marketClose(tradeDate)), lastSeconds);
 }

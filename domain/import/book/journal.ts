@@ -48,13 +48,14 @@ function loadPositions(trade: Trade, standing: Draft['standing'], book: Book): v
   for (const leg of legs) {
     const { held } = runLeg(leg);
     if (held === 0n) continue;
-    const times = leg.executions.map(({ executedAt }) => Date.parse(executedAt));
+    // Rounding up keeps an imported close from preceding a hand-logged open within the same second.
+    const times = leg.executions.map(({ executedAt }) => Math.ceil(Date.parse(executedAt) / 1000));
     addPosition(book, contractName(leg), {
       draft,
       leg,
       held,
-      openedMs: Math.min(...times),
-      lastMs: Math.max(...times),
+      openedSeconds: Math.min(...times),
+      lastSeconds: Math.max(...times),
     });
   }
 }

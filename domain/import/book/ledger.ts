@@ -3,6 +3,7 @@ import { heldChange, inRunOrder } from '../../trades/leg';
 import { MULTIPLIERS, type Execution, type Leg } from '../../trades/schema';
 import type { Fill } from '../fills/fill';
 import { getContractKey } from '../read/symbols';
+import { toInstant } from '../seconds';
 import {
   addPosition,
   allPositions,
@@ -34,7 +35,7 @@ export function close(
     const position = findPositionToClose(book, fill, share?.first);
     if (!position) return;
     const { draft } = position;
-    const quantity = min(wanted, closableAt(position, fill.ms));
+    const quantity = min(wanted, closableAt(position, fill.seconds));
     const execution = writeExecution(book, fill, position, 'close', quantity);
     closings?.push({ fill, position, quantity, execution });
     position.held -= quantity;
@@ -46,8 +47,8 @@ export function close(
 
 /** Opens in a trade, or in a new one. */
 export function open(book: Book, fill: Fill, into: Draft | undefined, quantity = fill.left): Draft {
-  const { contract, ms } = fill;
-  const draft = into ?? newDraft(contract.ticker, ms);
+  const { contract, seconds } = fill;
+  const draft = into ?? newDraft(contract.ticker, seconds);
   let position = into && positionIn(book, into, fill);
   if (!position) {
     const { kind, strike, expiry } = contract;
@@ -61,7 +62,13 @@ export function open(book: Book, fill: Fill, into: Draft | undefined, quantity =
       multiplier: MULTIPLIERS[kind],
       executions: [],
     };
-    position = { draft, leg, held: 0n, openedMs: Math.min(ms, book.run.nowMs), lastMs: 0 };
+    position = {
+      draft,
+      leg,
+      held: 0n,
+      openedSeconds: Math.min(seconds, book.run.nowSeconds),
+      lastSeconds: 0,
+    };
     draft.legs.push(leg);
     addPosition(book, contract.name, position);
   }
@@ -116,13 +123,13 @@ function findPositionToClose(book: Book, fill: Fill, preferredDraft?: Draft): Po
 }
 
 function mayClose(fill: Fill, position: Position): boolean {
-  return faces(fill, position) && !isLocked(position.draft, fill) && closableAt(position, fill.ms) > 0n;
+  return faces(fill, position) && !isLocked(position.draft, fill) && closableAt(position, fill.seconds) > 0n;
 }
 
-function faces({ side, event, ms }: Fill, { leg, openedMs }: Position): boolean {
+function faces({ side, event, seconds }: Fill, { leg, openedSeconds }: Position): boolean {
   // Only a short option is assigned, and only a long one is exercised.
   const ownSide = side ?? (event === 'assignment' ? 'buy' : event === 'exercise' ? 'sell' : null);
-  return leg.side !== ownSide && openedMs <= ms;
+  return leg.side !== ownSide && openedSeconds <= seconds;
 }
 
 function isLocked({ standing, needsAttention }: Draft, fill: Fill): boolean {
@@ -134,12 +141,12 @@ function isOpen(book: Book, draft: Draft): boolean {
 }
 
 /** When files come out of order, a close may take only what the leg's later executions leave over. */
-function closableAt({ leg, held, lastMs }: Position, ms: number): Units {
-  if (lastMs <= ms) return held;
+function closableAt({ leg, held, lastSeconds }: Position, seconds: number): Units {
+  if (lastSeconds <= seconds) return held;
   let running = held;
   let least = held;
   for (const execution of [...inRunOrder(leg.executions)].reverse()) {
-    if (Date.parse(execution.executedAt) <= ms) break;
+    if (execution.executedAt <= toInstant(seconds)) break;
     running -= heldChange(execution);
     least = min(least, running);
   }

@@ -1,21 +1,21 @@
 import { groupBy } from '../../groupBy';
 import { sum, type Units } from '../../money/decimal';
-import { DAY_MS } from '../../time/zone';
 import type { Broker } from '../brokers/types';
 import { sharesIn } from '../fills/cash';
 import { compareByTime, type Fill } from '../fills/fill';
+import { DAY_SECONDS } from '../seconds';
 
 export type Fills = [Fill, ...Fill[]];
 
-/** Fills with the same `ms`, such as one day of a date-only file, are ordered by the direction of the file. */
+/** Fills with the same `seconds`, such as one day of a date-only file, are ordered by the direction of the file. */
 export function sortOldestFirst(fills: Fill[], { listsNewestFirst, hasSections }: Broker): Fill[] {
   let ascendingCount = 0;
   let descendingCount = 0;
-  let previousMs = fills[0]?.ms ?? 0;
-  for (const { ms } of fills) {
-    if (ms > previousMs) ascendingCount++;
-    else if (ms < previousMs) descendingCount++;
-    previousMs = ms;
+  let previousSeconds = fills[0]?.seconds ?? 0;
+  for (const { seconds } of fills) {
+    if (seconds > previousSeconds) ascendingCount++;
+    else if (seconds < previousSeconds) descendingCount++;
+    previousSeconds = seconds;
   }
   const isNewestFirst = listsNewestFirst
     ? descendingCount >= ascendingCount
@@ -41,10 +41,12 @@ export function splitIntoBatches(fills: readonly Fill[]): Fills[] {
   return batches;
 }
 
-function continuesBatch({ ms, order }: Fill, batch: Fills): boolean {
+function continuesBatch({ seconds, order }: Fill, batch: Fills): boolean {
   const previous = batch[batch.length - 1] ?? batch[0];
-  const gapMs = ms - previous.ms;
-  return gapMs === 0 || (order !== undefined && order === previous.order && gapMs < DAY_MS / 2);
+  const gapSeconds = seconds - previous.seconds;
+  return (
+    gapSeconds === 0 || (order !== undefined && order === previous.order && gapSeconds < DAY_SECONDS / 2)
+  );
 }
 
 /** No order both buys and sells one contract, so `batch` is split wherever a contract changes sides. */

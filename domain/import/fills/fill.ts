@@ -13,7 +13,7 @@ export interface Fill extends Pick<Action, 'side' | 'effect'> {
   /** The row's own `When.stamp`, which linking never changes. */
   stamp: number;
   /** Its place in time, which for an option's end can differ from the row's. */
-  ms: number;
+  seconds: number;
   tradeDate: Day | undefined;
   quantity: Units;
   price: Units;
@@ -45,7 +45,7 @@ export function toFill(stated: StatedFill, line: number, formatUnits: (value: Un
     effect: endsOption ? 'close' : action.effect,
     event: endsOption && price > 0n ? 'settlement' : action.event,
     stamp: when.stamp,
-    ms: when.ms,
+    seconds: when.seconds,
     tradeDate: when.tradeDate,
     quantity,
     price,
@@ -63,8 +63,8 @@ export function toFill(stated: StatedFill, line: number, formatUnits: (value: Un
   };
 }
 
-export function compareByTime(a: { ms: number }, b: { ms: number }): number {
-  return a.ms - b.ms;
+export function compareByTime(a: { seconds: number }, b: { seconds: number }): number {
+  return a.seconds - b.seconds;
 }
 
 /** Whether it is an option's expiry, assignment, exercise or settlement. */

@@ -1,14 +1,15 @@
 import { groupBy } from '../../groupBy';
 import { abs, unitsText } from '../../money/decimal';
-import { DAY_MS, NEW_YORK } from '../../time/zone';
+import { NEW_YORK } from '../../time/zone';
 import type { SkipReason } from '../problems';
 import type { Statement } from '../read/statement';
 import { getContractKey, underlyingOf } from '../read/symbols';
+import { DAY_SECONDS, parseSeconds, toInstant } from '../seconds';
 import { pricePaid, sharesIn } from './cash';
 import { compareByTime, deliversFor, deliverySide, isRemoval, isSamePrice, type Fill } from './fill';
 
 /** The rows of one event can be booked a long weekend apart. */
-const SAME_EVENT_MS = 4 * DAY_MS;
+const SAME_EVENT_SECONDS = 4 * DAY_SECONDS;
 const CASH_SETTLED = ['SPX', 'XSP', 'NDX', 'XND', 'RUT', 'MRUT', 'VIX', 'DJX', 'OEX', 'XEO'];
 
 type Drop = (fill: Fill, reason: SkipReason) => void;
@@ -30,7 +31,7 @@ export function linkRows(statement: Statement): void {
   statement.fills = kept(fills);
   markDeliveries(kept(removals), statement.fills);
   removals.forEach(placeOnExpiry);
-  // The two steps above change `ms` of removals and their deliveries.
+  // The two steps above change `seconds` of removals and their deliveries.
   if (removals.length > 0) statement.fills.sort(compareByTime);
 }
 
@@ -72,7 +73,7 @@ function addPayouts(removals: Fill[], { payouts, skipped }: Statement): void {
   for (const { line, when, contract, cash } of payouts.sort((a, b) => Number(abs(b.cash) - abs(a.cash)))) {
     const removal = takeNearest(
       unpaid.get(underlyingOf(contract.ticker)),
-      { ms: when.ms },
+      { seconds: when.seconds },
       (fill) =>
         (contract.kind === 'stock' || contract.name === fill.contract.name) &&
         (fill.event === 'exercise') === cash > 0n,
@@ -100,11 +101,15 @@ function markDeliveries(removals: Fill[], fills: Fill[]): void {
       const delivery = takeNearest(
         stockFills.get(ticker),
         removal,
-        (fill) => deliversFor(fill, removal) && (fill.ms === removal.ms || fill.quantity === owed),
+        (fill) => deliversFor(fill, removal) && (fill.seconds === removal.seconds || fill.quantity === owed),
       );
       if (!delivery) break;
       owed -= delivery.quantity;
-      Object.assign(delivery, { event: removal.event, ms: removal.ms, tradeDate: removal.tradeDate });
+      Object.assign(delivery, {
+        event: removal.event,
+        seconds: removal.seconds,
+        tradeDate: removal.tradeDate,
+      });
     }
   }
 }
@@ -112,21 +117,21 @@ function markDeliveries(removals: Fill[], fills: Fill[]): void {
 /** An expiry counts on the expiry date, after every fill of that day, whenever the broker got to book it. */
 function placeOnExpiry(removal: Fill): void {
   const { expiry } = removal.contract;
-  if (!expiry || deliverySide(removal) || NEW_YORK.dayOf(new Date(removal.ms).toISOString()) < expiry) return;
+  if (!expiry || deliverySide(removal) || NEW_YORK.dayOf(toInstant(removal.seconds)) < expiry) return;
   removal.tradeDate = expiry;
-  removal.ms = Date.parse(NEW_YORK.instantAt(expiry, '23:59:59'));
+  removal.seconds = parseSeconds(NEW_YORK.instantAt(expiry, '23:59:59'));
 }
 
 /** Takes out the fitting fill that is nearest in time, and then in the file. */
 function takeNearest(
   fills: Fill[] | undefined,
-  to: { ms: number; line?: number },
+  to: { seconds: number; line?: number },
   fits: (fill: Fill) => boolean,
 ): Fill | undefined {
-  const time = (fill: Fill) => Math.abs(fill.ms - to.ms);
+  const time = (fill: Fill) => Math.abs(fill.seconds - to.seconds);
   const lines = (fill: Fill) => Math.abs(fill.line - (to.line ?? fill.line));
   const [nearest] = (fills ?? [])
-    .filter((fill) => time(fill) <= SAME_EVENT_MS && fits(fill))
+    .filter((fill) => time(fill) <= SAME_EVENT_SECONDS && fits(fill))
     .sort((a, b) => time(a) - time(b) || lines(a) - lines(b));
   if (nearest) fills?.splice(fills.indexOf(nearest), 1);
   return nearest;

@@ -14,31 +14,23 @@ type Remark = 'left' | 'action';
  * so it must be called in time order. Stored keys depend on this format.
  */
 export function createSourceKeyAssigner(broker: BrokerName): (fill: Fill) => void {
-  let previousMs: number | undefined;
+  let previousSeconds: number | undefined;
   let previousKey = '';
   let occurrences: Map<string, number> | undefined;
 
   return (fill) => {
-    const { contract, event, side, stamp, ms, quantityText, priceText } = fill;
-    const parts = [
-      broker,
-      contract.ticker,
-      contract.name,
-      stamp / 1000,
-      event ?? side,
-      quantityText,
-      priceText,
-    ];
+    const { contract, event, side, stamp, seconds, quantityText, priceText } = fill;
+    const parts = [broker, contract.ticker, contract.name, stamp, event ?? side, quantityText, priceText];
     const key = parts.join(' ');
     fill.sourceKey = key;
-    if (ms === previousMs) {
+    if (seconds === previousSeconds) {
       occurrences ??= new Map<string, number>().set(previousKey, 1);
       const occurrence = (occurrences.get(key) ?? 0) + 1;
       occurrences.set(key, occurrence);
       if (occurrence > 1) fill.sourceKey = `${key} #${occurrence}`;
     } else {
       occurrences = undefined;
-      previousMs = ms;
+      previousSeconds = seconds;
       previousKey = key;
     }
   };

@@ -84,13 +84,12 @@ export function createCells<F extends string>(table: NamedTable<F>, spelling: Sp
 
   function memoizeByCell<T>(field: F, compute: () => T): () => T {
     const columnIndex = columns[field];
-    const cache = new Map<string | undefined, T>();
-    return () => {
-      const cell = columnIndex === undefined ? '' : current.cells[columnIndex];
-      let value = cache.get(cell);
-      if (value === undefined) cache.set(cell, (value = compute()));
-      return value;
-    };
+    if (columnIndex === undefined) {
+      let constantValue: T | undefined;
+      return () => (constantValue ??= compute());
+    }
+    const getValue = remembered<string | undefined, T>(compute);
+    return () => getValue(current.cells[columnIndex]);
   }
 
   return {

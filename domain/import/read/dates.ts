@@ -1,13 +1,14 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from '../../time/zone';
+import { DAY_MS, type Day } from '../../time/zone';
 import type { Answers } from '../problems';
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from '../seconds';
 
 export type DateOrder = NonNullable<Answers['dateOrder']>;
 
 export interface Clock {
   /** Since midnight. */
-  ms: number;
+  seconds: number;
   /** Ahead of UTC; null when the time names no zone. */
-  offsetMs: number | null;
+  offsetSeconds: number | null;
 }
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
@@ -33,11 +34,18 @@ const SERIAL_EPOCH = 25_569;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
 const DATE_PART =
   /^(?:\d{8}|\d{5}(?!\d)|\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}|\d{1,2}[-. ]*[a-z]{3,9}[-., ]*\d{2,4}|[a-z]{3,9}[-. ]+\d{1,2}[-, ]+\d{2,4})/i;
+const PLAIN_DAY = /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
 const YEAR_FIRST = /^\d{4}[-/.]?(\d\d?)[-/.]?(\d\d?)$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](?:\d{4}|\d\d)(?!\d)/;
 const PLAIN_CLOCK = /^[01]\d:[0-5]\d:[0-5]\d$/;
+const DAY_FRACTION = /^0?[.,]\d+$/;
 const CLOCK =
-  /^(?:(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?|(\d\d?)(\d\d)(\d\d))\s*(?:([ap])\.?m\.?)?\s*([a-z]*)\s*(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+  /^(?:(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?|(\d\d?)(\d\d)(\d\d))\s*(?:([ap])\.?m\.?)?\s*([a-z]*)\s*(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+
+/** A fast path: whether `text` is already a `Day`. Days 29 to 31 are left to `readDay`, which checks the month. */
+export function isPlainDay(text: string): boolean {
+  return PLAIN_DAY.test(text);
+}
 
 /** Splits `cell` into its date and the time that follows. Null when it does not start with a date. */
 export function splitDate(cell: string): { date: string; time: string } | null {
@@ -74,32 +82,35 @@ export function dateOrderShownBy(text: string): DateOrder | null {
   return +first > 12 ? 'dayFirst' : 'monthFirst';
 }
 
-/** Reads `9:31 AM`, `093127`, `09:31:27-0500`, or a spreadsheet's fraction of a day. */
+/** Reads `9:31 AM`, `093127`, `09:31:27.5-0500` or a spreadsheet's fraction of a day, in whole seconds. */
 export function readClock(text: string): Clock | null {
   if (PLAIN_CLOCK.test(text)) {
-    const seconds = +text.slice(0, 2) * 3600 + +text.slice(3, 5) * 60 + +text.slice(6);
-    return { ms: seconds * 1000, offsetMs: null };
+    const seconds = +text.slice(0, 2) * HOUR_SECONDS + +text.slice(3, 5) * MINUTE_SECONDS + +text.slice(6);
+    return { seconds, offsetSeconds: null };
   }
-  const found = CLOCK.exec(text);
-  if (!found) {
-    if (!/^0?[.,]\d+$/.test(text)) return null;
-    return { ms: Math.round(+text.replace(',', '.') * 86_400) * 1000, offsetMs: null };
+  if (DAY_FRACTION.test(text)) {
+    return { seconds: Math.round(Number(text.replace(',', '.')) * DAY_SECONDS), offsetSeconds: null };
   }
-  const hour = Number(found[1] ?? found[4]);
-  const minute = Number(found[2] ?? found[5]);
-  const second = Number(found[3]?.replace(',', '.') ?? found[6] ?? 0);
-  const half = found[7]?.toLowerCase();
-  if (hour > (half ? 12 : 23) || minute > 59 || second >= 60) return null;
+  const match = CLOCK.exec(text);
+  if (!match) return null;
+  const hour = Number(match[1] ?? match[4]);
+  const minute = Number(match[2] ?? match[5]);
+  const second = Number(match[3] ?? match[6] ?? 0);
+  const meridiem = match[7]?.toLowerCase();
+  if (hour > (meridiem ? 12 : 23) || minute > 59 || second > 59) return null;
 
-  const hours = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
-  const ms = hours * HOUR_MS + minute * MINUTE_MS + Math.round(second * 1000);
-  if (found[9]) {
-    const offset = Number(found[10]) * HOUR_MS + Number(found[11] ?? 0) * MINUTE_MS;
-    return offset > 14 * HOUR_MS ? null : { ms, offsetMs: found[9] === '-' ? -offset : offset };
+  const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour;
+  const seconds = hourOfDay * HOUR_SECONDS + minute * MINUTE_SECONDS + second;
+  const [zoneName, offsetSign, offsetHours, offsetMinutes = 0] = match.slice(8);
+  if (offsetSign) {
+    const offset = Number(offsetHours) * HOUR_SECONDS + Number(offsetMinutes) * MINUTE_SECONDS;
+    return offset > 14 * HOUR_SECONDS
+      ? null
+      : { seconds, offsetSeconds: offsetSign === '-' ? -offset : offset };
   }
-  if (!found[8] || found[8].toUpperCase() === 'ET') return { ms, offsetMs: null };
-  const zoneHours = ZONE_HOURS.get(found[8].toLowerCase());
-  return zoneHours === undefined ? null : { ms, offsetMs: zoneHours * HOUR_MS };
+  if (!zoneName || zoneName.toUpperCase() === 'ET') return { seconds, offsetSeconds: null };
+  const zoneHours = ZONE_HOURS.get(zoneName.toLowerCase());
+  return zoneHours === undefined ? null : { seconds, offsetSeconds: zoneHours * HOUR_SECONDS };
 }
 
 function isSerial(text: string): boolean {

@@ -8,12 +8,16 @@ export const TOO_LARGE: Units = ONE * BigInt(10 ** LIMITS.integerDigits);
 const PLAIN = /^-?\d{1,12}(?:\.(?:\d\d?|\d{4,8}))?$/;
 const PARTS = /^(\()?(?:USD?)?(.*?)(?:e([-+]?\d\d?))?(-)?\s*(?:USD)?(\))?$/i;
 
+/** A fast path for `readNumber`. Null unless `text` is an ungrouped decimal that is the same with either mark. */
+export function readPlainNumber(text: string): Units | null {
+  return PLAIN.test(text) ? toUnits(text) : null;
+}
+
 /**
  * Reads a cell as brokers and spreadsheets write numbers: `($1,234.50)`, `1.234,5`, `12-`, `1.5E-05`. It is
  * rounded to 8 decimals. `mark` is consulted only when both marks give a number, as for `1,250`.
  */
 export function readNumber(text: string, mark: () => DecimalMark): Units | null {
-  if (PLAIN.test(text)) return toUnits(text);
   const [withPoint, withComma] = [parseWithMark(text, '.'), parseWithMark(text, ',')];
   if (withPoint === null || withComma === null || withPoint === withComma) return withPoint ?? withComma;
   return mark() === '.' ? withPoint : withComma;

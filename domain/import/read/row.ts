@@ -6,7 +6,8 @@ import type { Action, Field, Reading } from '../brokers/types';
 import { sharesIn } from '../fills/cash';
 import { RowSkipped, skipRow } from '../problems';
 import type { Cells } from './cells';
-import { readClock, splitDate } from './dates';
+import { isPlainDay, readClock, splitDate } from './dates';
+import { readPlainNumber } from './numbers';
 import type { Contract, SymbolReader } from './symbols';
 import { createClockResolver, type When } from './when';
 
@@ -39,6 +40,7 @@ export function createRow(cells: Cells<Field>, symbols: SymbolReader, zone: Zone
   const getCommission = memoizeByCell('commission', () => parseCost('commission'));
 
   function parseDate(dateText: string) {
+    if (isPlainDay(dateText)) return { resolveClock: createClockResolver(dateText, zone), timeText: '' };
     const parts = splitDate(dateText) ?? reject('date');
     return { resolveClock: getClockResolver(day('date', parts.date)), timeText: parts.time };
   }
@@ -96,7 +98,8 @@ export function createRow(cells: Cells<Field>, symbols: SymbolReader, zone: Zone
       const quantity = quantityText === undefined ? getQuantityCell() : parseQuantity(quantityText);
       return kind !== 'stock' && quantity % ONE !== 0n ? reject('quantity') : quantity;
     },
-    getPrice: () => abs(requiredNumber('price')),
+    // Prices rarely repeat, so a plain one is parsed without the column's cache.
+    getPrice: () => abs(readPlainNumber(text('price')) ?? requiredNumber('price')),
     getCosts: has('commission') ? () => getFees() + getCommission() : getFees,
     getOrderId() {
       const orderId = hasOrderId && text('order');

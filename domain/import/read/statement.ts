@@ -2,7 +2,7 @@ import { LIMITS } from '../../limits';
 import { unitsText } from '../../money/decimal';
 import type { Pace } from '../../pace';
 import { remembered } from '../../remembered';
-import { HOUR_MS, type Zone } from '../../time/zone';
+import type { Zone } from '../../time/zone';
 import type { CorporateAction, Payout, Reading } from '../brokers/types';
 import { toFill, type Fill } from '../fills/fill';
 import {
@@ -14,6 +14,7 @@ import {
   type Answers,
   type SkippedRow,
 } from '../problems';
+import { HOUR_SECONDS, toSeconds } from '../seconds';
 import { createCells } from './cells';
 import { createRow, type Row } from './row';
 import type { Recognized, Section } from './sections';
@@ -39,7 +40,7 @@ export interface ReadOptions {
 }
 
 /** How far the earliest time zone's date runs ahead of UTC. */
-const EARLIEST_ZONE_MS = 14 * HOUR_MS;
+const EARLIEST_ZONE_SECONDS = 14 * HOUR_SECONDS;
 
 export async function readStatement(
   table: Table,
@@ -59,8 +60,8 @@ export async function readStatement(
   };
   const symbols = createSymbolReader();
   const formatUnits = remembered(unitsText);
-  const latestDateMs = now.getTime() + EARLIEST_ZONE_MS;
-  const latestTimeMs = now.getTime() + LIMITS.clockSkewMs;
+  const latestDateSeconds = toSeconds(now.getTime()) + EARLIEST_ZONE_SECONDS;
+  const latestTimeSeconds = toSeconds(now.getTime() + LIMITS.clockSkewMs);
 
   function addReading(reading: Reading, line: number): void {
     if (typeof reading === 'string') {
@@ -70,7 +71,7 @@ export async function readStatement(
     const { when } = reading;
     if (when.isLocal) statement.usedZone = true;
 
-    const isFuture = when.tradeDate ? when.stamp > latestDateMs : when.ms > latestTimeMs;
+    const isFuture = when.tradeDate ? when.stamp > latestDateSeconds : when.seconds > latestTimeSeconds;
     if (isFuture) statement.skipped.push({ line, reason: 'future' });
     else if (reading.is === 'fill') statement.fills.push(toFill(reading, line, formatUnits));
     else if (reading.is === 'payout') statement.payouts.push({ ...reading, line });

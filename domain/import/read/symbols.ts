@@ -2,7 +2,7 @@ import { remembered } from '../../remembered';
 import type { Day } from '../../time/zone';
 import { positiveDecimalSchema, tickerSchema, type Leg } from '../../trades/schema';
 import { skipRow } from '../problems';
-import { readDay } from './dates';
+import { isPlainDay, readDay } from './dates';
 
 /** What a fill traded. */
 export interface Contract extends Pick<Leg, 'kind' | 'strike' | 'expiry'> {
@@ -35,6 +35,10 @@ export interface SymbolReader {
 /** Creates a reader for one file. It caches the roots, strikes and expiries that its symbols share. */
 export function createSymbolReader(): SymbolReader {
   const parseExpiry = remembered((text: string) => readDay(text, () => 'monthFirst'));
+  const parseOccExpiry = remembered((digits: string) => {
+    const day = `20${digits.slice(0, 2)}-${digits.slice(2, 4)}-${digits.slice(4)}`;
+    return isPlainDay(day) ? day : parseExpiry(day);
+  });
   const parseStrike = remembered((text: string) => positiveDecimalSchema.safeParse(text).data ?? null);
   const getOccStrikeText = remembered((digits: string) =>
     /^\d{8}$/.test(digits) ? `${digits.slice(0, 5)}.${digits.slice(5)}` : digits,
@@ -55,8 +59,8 @@ export function createSymbolReader(): SymbolReader {
     const upperCaseText = rawText.toUpperCase();
     const occ = OCC.exec(upperCaseText);
     if (occ) {
-      const { 1: root = '', 2: date, 3: type = '', 4: digits = '' } = occ;
-      return createOption(root, type, getOccStrikeText(digits), parseExpiry(`20${date}`));
+      const { 1: root = '', 2: date = '', 3: type = '', 4: digits = '' } = occ;
+      return createOption(root, type, getOccStrikeText(digits), parseOccExpiry(date));
     }
     const text = upperCaseText.replace(/\s+/g, ' ');
     if (FUTURE.test(text)) skipRow({ reason: 'futures' });

@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 import type { Pace } from '../../pace';
-import { firstIndexWhere } from '../../search';
 import { IMPORT_LIMITS, refuse } from '../problems';
 
 export interface TableRow {
@@ -19,6 +18,7 @@ export interface Table {
   delimiter: string;
   /** Whether NFKC changes the text, as it does for full-width digits and letters. */
   needsNormalization: boolean;
+  getExcerpt(line: number): string;
 }
 
 /** A delimiter, with or without a trailing space. */
@@ -26,6 +26,7 @@ const SEPARATORS = [', ', ',', '; ', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16_000;
 const CHUNK_LENGTH = 100_000;
 const EXCERPT_LENGTH = 120;
+const EXCERPT_LINE_COUNT = 5;
 const FIGURE = /\d\d|^\W*\d/;
 
 export async function readTable(fileText: string, pace: Pace): Promise<Table> {
@@ -67,17 +68,23 @@ export async function readTable(fileText: string, pace: Pace): Promise<Table> {
   });
   // The rows after such a mark were read as part of one cell, and would vanish.
   if (openQuoteLine) refuse({ code: 'openQuote', line: openQuoteLine });
-  return { rows, delimiter, needsNormalization: text.normalize('NFKC') !== text };
+  return {
+    rows,
+    delimiter,
+    needsNormalization: text.normalize('NFKC') !== text,
+    getExcerpt: createExcerptReader(text, delimiter, newline),
+  };
 }
 
-/** Returns the first filled cells of each row in `selection` as one line of text, keyed by line number. */
-export function getExcerpts({ rows }: Table, selection: readonly { line: number }[]): Map<number, string> {
-  return new Map(
-    selection.map(({ line }) => {
-      const cells = rows[firstIndexWhere(rows, (row) => row.line >= line)]?.cells ?? [];
-      return [line, cells.filter(isFilled).join(' · ').slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')];
-    }),
-  );
+/** Returns a function that gives the start of the row at a line number. It retains `text`, not the parsed rows. */
+function createExcerptReader(text: string, delimiter: string, newline: '\r' | '\n'): Table['getExcerpt'] {
+  let lines: string[] | undefined;
+  return (line) => {
+    lines ??= text.split(newline);
+    const rowText = lines.slice(line - 1, line - 1 + EXCERPT_LINE_COUNT).join(newline);
+    const [cells = []] = Papa.parse<string[]>(rowText, { delimiter, newline, preview: 1 }).data;
+    return cells.filter(isFilled).join(' · ').slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ').trim();
+  };
 }
 
 /** Whether a row could be column names: several cells, none of them a number or a date. */

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ImportPlan } from '@domain/import/plan';
 import { Button, CardList, Column, Footer, Notice, Text, Toggle } from '@/components/common';
 import { useErrorText } from '@/hooks/useErrorText';
 import { PlannedTradeRow } from './PlannedTradeRow';
@@ -49,7 +50,7 @@ export function PreviewStep({ saveError, onConfirm, onPick, ...summaryProps }: P
         items={items}
         keyOf={(item) => item.key}
         groupOf={(item) => item.group}
-        render={renderItem}
+        render={(item) => renderItem(item, plan)}
         header={header}
       />
       <Footer>
@@ -69,13 +70,13 @@ export function PreviewStep({ saveError, onConfirm, onPick, ...summaryProps }: P
   );
 }
 
-function renderItem(item: PreviewItem) {
+function renderItem(item: PreviewItem, plan: ImportPlan) {
   switch (item.kind) {
     case 'trade':
       return <PlannedTradeRow trade={item.trade} />;
     case 'explanation':
       return <SkipExplanation row={item.row} />;
     case 'line':
-      return <SkippedLine row={item.row} excerpt={item.excerpt} />;
+      return <SkippedLine row={item.row} excerpt={plan.getExcerpt?.(item.row.line)} />;
   }
 }

@@ -10,7 +10,7 @@ import { formatFixed } from '@/lib/numbers';
 export type PreviewItem = { key: string; group: string } & (
   | { kind: 'trade'; trade: Trade }
   | { kind: 'explanation'; row: SkippedRow }
-  | { kind: 'line'; row: SkippedRow; excerpt: string | undefined }
+  | { kind: 'line'; row: SkippedRow }
 );
 
 /** Lists the extended, new and already present trades, each group newest first. */
@@ -27,7 +27,7 @@ export function getTradeItems(t: TFunction, { added, extended, present }: Import
 }
 
 /** Lists every skipped row under its reason. A reason whose text names no column is explained once. */
-export function getSkippedItems(t: TFunction, { skipped, excerpts }: ImportPlan): PreviewItem[] {
+export function getSkippedItems(t: TFunction, { skipped }: ImportPlan): PreviewItem[] {
   const groups = [...groupBy(skipped, ({ reason }) => reason).values()];
   groups.sort((a, b) => getSortRank(a[0]) - getSortRank(b[0]));
 
@@ -39,7 +39,6 @@ export function getSkippedItems(t: TFunction, { skipped, excerpts }: ImportPlan)
       key: `${reason} ${row.line}`,
       group,
       row,
-      excerpt: excerpts?.get(row.line),
     }));
     if (column === undefined)
       items.unshift({ kind: 'explanation', key: reason, group, row: { line, reason } });
