@@ -5,24 +5,24 @@ import { HTTP_STATUS } from '@domain/sync/errors';
 import { namedZone, NEW_YORK } from '@domain/time/zone';
 import { createMemoryAccount, type MemoryAccount } from './memoryAccount';
 
-export interface MemoryRequest {
+interface MemoryRequest {
   query?: { since?: string };
   body?: unknown;
   token?: string | null;
 }
 
-export interface MemoryReply {
+interface MemoryReply {
   status: number;
   body: unknown;
 }
 
-export interface MemoryUser extends MemoryAccount {
+interface MemoryUser extends MemoryAccount {
   token: string;
   userId: string;
 }
 
 /** Each holds for every request until it is set again. */
-export interface MemoryFaults {
+interface MemoryFaults {
   /** Refuses with this code and changes nothing. */
   fail: ErrorCode | null;
   delayMs: number;
