@@ -18,12 +18,8 @@ export const BROKER_FIXTURES = [
   'spreadsheet.csv',
 ];
 
-export function getFixturePath(name: string): string {
-  return join(__dirname, '../fixtures/import', name);
-}
-
 export function readFixture(name: string): string {
-  return readFileSync(getFixturePath(name), 'utf8');
+  return readFileSync(join(__dirname, '../fixtures/import', name), 'utf8');
 }
 
 /** Builds a CSV from the header of the fixture `name` and the given rows. */

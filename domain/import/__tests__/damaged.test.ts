@@ -54,6 +54,11 @@ test.each([
   expect((await getPlan(buildSheet(row))).skipped).toEqual([{ line: 2, ...expected }]);
 });
 
+test('the excerpt of a skipped row shows its filled cells on one line', async () => {
+  const plan = await getPlan(buildSheet('2026-03-02,,F,"Cash\ndividend",,"1,200.00",'));
+  expect(plan.getExcerpt(2)).toBe('2026-03-02 · F · Cash dividend · 1,200.00');
+});
+
 test('a data row above the header is listed as skipped', async () => {
   const plan = await getPlan(`2026-03-02,,F,Buy,1,10,\n${buildSheet('2026-03-03,,GE,Buy,1,10,')}`);
   expect(plan.skipped).toEqual([{ line: 1, reason: 'notATrade' }]);

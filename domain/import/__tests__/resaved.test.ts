@@ -66,13 +66,20 @@ test.each([
   expect(getExecutions(plan.added[0])[0].tradeDate).toBe('2026-03-16');
 });
 
-test.each(['13:30', '1:30 PM', '1:30:00 p.m.', '133000', '13:30:00 ET', '17:30:00Z', '10:30 PDT', '0.5625'])(
-  'the time %s is 13:30 in New York',
-  async (time) => {
-    const plan = await getPlan(buildSheet(`2026-03-16,${time},F,Buy,1,10,`));
-    expect(getExecutions(plan.added[0])[0].executedAt).toBe('2026-03-16T17:30:00.000Z');
-  },
-);
+test.each([
+  '13:30',
+  '1:30 PM',
+  '1:30:00 p.m.',
+  '133000',
+  '13:30:00.987',
+  '13:30:00 ET',
+  '17:30:00Z',
+  '10:30 PDT',
+  '0.5625',
+])('the time %s is 13:30 in New York', async (time) => {
+  const plan = await getPlan(buildSheet(`2026-03-16,${time},F,Buy,1,10,`));
+  expect(getExecutions(plan.added[0])[0].executedAt).toBe('2026-03-16T17:30:00.000Z');
+});
 
 test.each([
   '"$1,234.50"',

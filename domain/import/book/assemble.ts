@@ -1,4 +1,3 @@
-import { groupBy } from '../../groupBy';
 import { min } from '../../money/decimal';
 import { recognizeStrategy } from '../../options/strategy';
 import type { Pace } from '../../pace';

@@ -1,4 +1,4 @@
-import { abs, divide, ONE, type Units } from '../../money/decimal';
+import { abs, divide, ONE, toUnits, type Units } from '../../money/decimal';
 import { sharesIn } from '../fills/cash';
 import type { Row } from '../read/row';
 import { BUY, namesCorporateAction, SELL } from './actions';
@@ -43,7 +43,7 @@ function readRow(row: Row): Reading {
   const contract = row.getContract();
   const quantity = row.getQuantity(contract);
   const event = row.getAction()?.event;
-  const price = event && contract.kind !== 'stock' ? 0n : row.getPrice();
+  const price = event && contract.kind !== 'stock' ? '0' : row.getPrice();
   return {
     is: 'fill',
     when: row.getTime(),
@@ -51,7 +51,7 @@ function readRow(row: Row): Reading {
     action: { ...(type === 'sell' || row.requiredNumber('quantity') < 0n ? SELL : BUY), event },
     quantity,
     price,
-    fees: getFeesInDollars(row, divide(price * sharesIn(quantity, contract), ONE)),
+    fees: getFeesInDollars(row, divide(toUnits(price) * sharesIn(quantity, contract), ONE)),
     cash: null,
   };
 }

@@ -56,7 +56,7 @@ function read(row: Row): Reading {
     action: action === SELL ? SELL_TO_CLOSE : action,
     // An S follows the quantity of a long option that is removed.
     quantity: row.getQuantity(contract, row.text('quantity').replace(/s$/i, '')),
-    price: action.event ? null : row.getPrice(),
+    price: action.event ? '0' : row.getPrice(),
     fees: 0n,
     cash: row.number('cash'),
     isCancellation: CANCELLATIONS.has(code),

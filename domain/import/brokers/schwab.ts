@@ -47,7 +47,7 @@ function read(row: Row): Reading {
     contract,
     action: sided(named, row),
     quantity: row.getQuantity(contract),
-    price: named.event ? null : row.getPrice(),
+    price: named.event ? '0' : row.getPrice(),
     fees: abs(row.number('fees') ?? 0n),
     cash: row.number('cash'),
     isCancellation: word.startsWith('cancel'),

@@ -1,4 +1,3 @@
-import type { Units } from '../../money/decimal';
 import type { Row } from '../read/row';
 import { actionNamed, BUY, namesCorporateAction, SELL } from './actions';
 import type { Action, Broker, Layout, Reading } from './types';
@@ -79,7 +78,7 @@ function readRow(row: Row): Reading {
     contract,
     action,
     quantity: row.getQuantity(contract),
-    price: isRemovedAtZero ? null : row.getPrice(),
+    price: isRemovedAtZero ? '0' : row.getPrice(),
     fees: row.getCosts(),
     cash: null,
     order: row.getOrderId(),

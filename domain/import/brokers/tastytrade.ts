@@ -1,4 +1,4 @@
-import { abs } from '../../money/decimal';
+import { abs, unitsText } from '../../money/decimal';
 import { pricePaid } from '../fills/cash';
 import type { Row } from '../read/row';
 import { actionNamed, namesCorporateAction, SETTLED } from './actions';
@@ -76,7 +76,7 @@ function read(row: Row): Reading {
     contract,
     action,
     quantity,
-    price: pricePaid(abs(gross), quantity, contract),
+    price: unitsText(pricePaid(abs(gross), quantity, contract)),
     fees: abs(row.number('commission') ?? 0n) + abs(row.number('fees') ?? 0n),
     cash: row.number('cash'),
     order: row.getOrderId(),

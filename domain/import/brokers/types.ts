@@ -60,8 +60,8 @@ export interface StatedFill {
   contract: Contract;
   action: Action;
   quantity: Units;
-  /** Per share. Null where only the cash is stated. */
-  price: Units | null;
+  /** Per share, in the stored decimal format. `0` where only the cash is stated. */
+  price: string;
   /** A rebate is negative. */
   fees: Units;
   /** What the account gained or lost, after fees, where the file says. */

@@ -1,11 +1,11 @@
-import { abs, divide, max, ONE, type Amount, type Units } from '../../money/decimal';
+import { abs, divide, max, ONE, toUnits, unitsText, type Amount, type Units } from '../../money/decimal';
 import { MULTIPLIERS } from '../../trades/schema';
 import type { StatedFill } from '../brokers/types';
 import { skipRow } from '../problems';
 import { TOO_LARGE } from '../read/numbers';
 import type { Contract } from '../read/symbols';
 
-export interface Priced {
+interface Priced {
   price: Units;
   fees: Units;
 }
@@ -13,13 +13,12 @@ export interface Priced {
 const CENT: Units = ONE / 100n;
 const LARGEST_UNLISTED_FEE: Units = 100n * ONE;
 
-/** A price and fees, neither negative, that come to exactly the cash that the broker booked. */
-export function reconcile(fill: StatedFill): Priced {
-  const priced =
-    fill.cash === null && fill.fees >= 0n ? { price: fill.price ?? 0n, fees: fill.fees } : fromCash(fill);
-  if (priced.price < 0n || priced.price >= TOO_LARGE || priced.fees >= TOO_LARGE)
-    skipRow({ reason: 'cashMismatch' });
-  return priced;
+/** Returns a price and fees, neither negative, that add up to exactly the cash that the broker booked. */
+export function reconcileCash(fill: StatedFill): Pick<StatedFill, 'price' | 'fees'> {
+  if (fill.cash === null && fill.fees >= 0n && fill.fees < TOO_LARGE) return fill;
+  const { price, fees } = fitToCash(fill, toUnits(fill.price));
+  if (price < 0n || price >= TOO_LARGE || fees >= TOO_LARGE) skipRow({ reason: 'cashMismatch' });
+  return { price: unitsText(price), fees };
 }
 
 /** The price per share at which a quantity comes to a sum. */
@@ -31,9 +30,9 @@ export function sharesIn(quantity: Units, { kind }: Pick<Contract, 'kind'>): Uni
   return quantity * BigInt(MULTIPLIERS[kind]);
 }
 
-function fromCash({ action, contract, quantity, price, fees, cash }: StatedFill): Priced {
+function fitToCash({ action, contract, quantity, fees, cash }: StatedFill, price: Units): Priced {
   const shares = sharesIn(quantity, contract);
-  const gross: Amount = (price ?? 0n) * shares;
+  const gross: Amount = price * shares;
   const isSale = action.side ? action.side === 'sell' : (cash ?? 0n) + fees > 0n;
   const sign = isSale ? 1n : -1n;
   const expected: Amount = sign * gross - fees * ONE;
@@ -53,9 +52,7 @@ function fromCash({ action, contract, quantity, price, fees, cash }: StatedFill)
   // Regulators charge a few cents a contract and a few thousandths of a percent of a sale.
   const regulatory = 2n * CENT + shares / 1000n + value / 20_000n;
   const isFee = unlisted <= regulatory ? unlisted % CENT === 0n : unlisted > rounding + regulatory;
-  return isFee && unlisted >= 0n && fees + unlisted >= 0n
-    ? { price: price ?? 0n, fees: fees + unlisted }
-    : intoPrice;
+  return isFee && unlisted >= 0n && fees + unlisted >= 0n ? { price, fees: fees + unlisted } : intoPrice;
 }
 
 /** Some files leave the sign off their amounts. */

@@ -1,9 +1,9 @@
-import { abs, ONE, toUnits, unitsText, type Units } from '../../money/decimal';
+import { abs, ONE, toUnits, type Units } from '../../money/decimal';
 import type { Day } from '../../time/zone';
 import type { Execution, ExecutionEvent } from '../../trades/schema';
 import type { Action, StatedFill } from '../brokers/types';
 import type { Contract } from '../read/symbols';
-import { reconcile } from './cash';
+import { reconcileCash } from './cash';
 
 /** A row on its way into a trade. The import's steps change it in place. */
 export interface Fill extends Pick<Action, 'side' | 'effect'> {
@@ -16,7 +16,6 @@ export interface Fill extends Pick<Action, 'side' | 'effect'> {
   seconds: number;
   tradeDate: Day | undefined;
   quantity: Units;
-  price: Units;
   fees: Units;
   quantityText: string;
   priceText: string;
@@ -33,25 +32,24 @@ export interface Fill extends Pick<Action, 'side' | 'effect'> {
   lastExecution: Execution | undefined;
 }
 
-/** `formatUnits` is a memoized `unitsText`, for quantities and fees. Prices repeat too rarely to gain from it. */
+/** `formatUnits` is `unitsText`, memoized for the file. */
 export function toFill(stated: StatedFill, line: number, formatUnits: (value: Units) => string): Fill {
   const { action, contract, when, quantity } = stated;
-  const { price, fees } = stated.isCancellation ? { price: stated.price ?? 0n, fees: 0n } : reconcile(stated);
+  const { price, fees } = stated.isCancellation ? stated : reconcileCash(stated);
   const endsOption = action.event !== undefined && contract.kind !== 'stock';
   return {
     line,
     contract,
     side: action.side,
     effect: endsOption ? 'close' : action.effect,
-    event: endsOption && price > 0n ? 'settlement' : action.event,
+    event: endsOption && price !== '0' ? 'settlement' : action.event,
     stamp: when.stamp,
     seconds: when.seconds,
     tradeDate: when.tradeDate,
     quantity,
-    price,
     fees,
     quantityText: formatUnits(quantity),
-    priceText: unitsText(price),
+    priceText: price,
     feesText: formatUnits(fees),
     order: stated.order,
     isCancellation: stated.isCancellation === true,
@@ -79,11 +77,11 @@ export function deliverySide({ event, contract }: Fill): 'buy' | 'sell' | null {
 }
 
 /** Whether a fill of shares is on the side and at the strike that an option's end calls for. */
-export function deliversFor({ side, price }: Fill, removal: Fill): boolean {
-  return side === deliverySide(removal) && isSamePrice(price, toUnits(removal.contract.strike ?? '0'));
+export function deliversFor({ side, priceText }: Fill, removal: Fill): boolean {
+  return side === deliverySide(removal) && isSamePrice(priceText, removal.contract.strike ?? '0');
 }
 
 /** Within half a cent, since a price may have been worked out from the cash. */
-export function isSamePrice(a: Units, b: Units): boolean {
-  return abs(a - b) < ONE / 200n;
+export function isSamePrice(a: string, b: string): boolean {
+  return abs(toUnits(a) - toUnits(b)) < ONE / 200n;
 }

@@ -46,7 +46,7 @@ function dropCancelled(fills: Fill[], drop: Drop): void {
 
   for (const cancellation of cancellations) {
     const original = takeNearest(originals.get(termsOf(cancellation)), cancellation, (fill) =>
-      isSamePrice(fill.price, cancellation.price),
+      isSamePrice(fill.priceText, cancellation.priceText),
     );
     drop(cancellation, 'cancelled');
     if (original) drop(original, 'cancelled');
@@ -95,7 +95,7 @@ function markDeliveries(removals: Fill[], fills: Fill[]): void {
   );
 
   for (const removal of delivering) {
-    const { ticker, strike } = removal.contract;
+    const { ticker } = removal.contract;
     removal.isIncomplete = CASH_SETTLED.includes(ticker);
     for (let owed = sharesIn(removal.quantity, removal.contract); owed > 0n;) {
       const delivery = takeNearest(

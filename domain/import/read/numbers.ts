@@ -1,16 +1,18 @@
 import { LIMITS } from '../../limits';
-import { abs, divide, ONE, toUnits, type Units } from '../../money/decimal';
+import { abs, divide, ONE, toUnits, unitsText, type Units } from '../../money/decimal';
 import { readNumberAs, type DecimalMark } from '../../money/typed';
 
 export const TOO_LARGE: Units = ONE * BigInt(10 ** LIMITS.integerDigits);
 
 /** Reads the same with either mark's rules: only three decimals could be a group of thousands. */
 const PLAIN = /^-?\d{1,12}(?:\.(?:\d\d?|\d{4,8}))?$/;
+const PLAIN_UNSIGNED = /^(?:[1-9]\d{0,11}|0)(?:\.(?:\d\d?|\d{4,8}))?$/;
 const PARTS = /^(\()?(?:USD?)?(.*?)(?:e([-+]?\d\d?))?(-)?\s*(?:USD)?(\))?$/i;
 
-/** A fast path for `readNumber`. Null unless `text` is an ungrouped decimal that is the same with either mark. */
-export function readPlainNumber(text: string): Units | null {
-  return PLAIN.test(text) ? toUnits(text) : null;
+/** A fast path for `unitsText(readNumber(text))`. Null unless `text` is an unsigned, ungrouped decimal. */
+export function normalizePlainDecimal(text: string): string | null {
+  if (!PLAIN_UNSIGNED.test(text)) return null;
+  return text.endsWith('0') ? unitsText(toUnits(text)) : text;
 }
 
 /**
@@ -18,6 +20,7 @@ export function readPlainNumber(text: string): Units | null {
  * rounded to 8 decimals. `mark` is consulted only when both marks give a number, as for `1,250`.
  */
 export function readNumber(text: string, mark: () => DecimalMark): Units | null {
+  if (PLAIN.test(text)) return toUnits(text);
   const [withPoint, withComma] = [parseWithMark(text, '.'), parseWithMark(text, ',')];
   if (withPoint === null || withComma === null || withPoint === withComma) return withPoint ?? withComma;
   return mark() === '.' ? withPoint : withComma;

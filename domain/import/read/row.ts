@@ -7,7 +7,7 @@ import { sharesIn } from '../fills/cash';
 import { RowSkipped, skipRow } from '../problems';
 import type { Cells } from './cells';
 import { isPlainDay, readClock, splitDate } from './dates';
-import { readPlainNumber } from './numbers';
+import { normalizePlainDecimal } from './numbers';
 import type { Contract, SymbolReader } from './symbols';
 import { createClockResolver, type When } from './when';
 
@@ -18,7 +18,8 @@ export interface Row extends Cells<Field> {
   getTime(dateText?: string): When;
   getContract(symbolText?: string): Contract;
   getQuantity(contract: Contract, quantityText?: string): Units;
-  getPrice(): Units;
+  /** Unsigned, in the stored decimal format. */
+  getPrice(): string;
   /** The sum of the fee and commission columns, for a file with no known sign convention. Negative for a rebate. */
   getCosts(): Units;
   getOrderId(): string | undefined;
@@ -99,7 +100,7 @@ export function createRow(cells: Cells<Field>, symbols: SymbolReader, zone: Zone
       return kind !== 'stock' && quantity % ONE !== 0n ? reject('quantity') : quantity;
     },
     // Prices rarely repeat, so a plain one is parsed without the column's cache.
-    getPrice: () => abs(readPlainNumber(text('price')) ?? requiredNumber('price')),
+    getPrice: () => normalizePlainDecimal(text('price')) ?? unitsText(abs(requiredNumber('price'))),
     getCosts: has('commission') ? () => getFees() + getCommission() : getFees,
     getOrderId() {
       const orderId = hasOrderId && text('order');

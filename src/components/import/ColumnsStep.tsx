@@ -7,7 +7,7 @@ import {
   type ColumnsQuestion,
   type MatchableField,
 } from '@domain/import/problems';
-import { Button, FieldError, Footer, Scroll, Section, SelectField, Text } from '@/components/common';
+import { Button, FieldError, Footer, Scroll, Section, SelectField } from '@/components/common';
 import { dotted } from '@/lib/lists';
 
 interface ColumnsStepProps {

@@ -41,7 +41,7 @@ export function ImportSteps({ pick, preview, save, progress, resetImport }: Retu
       <PreviewStep
         request={request}
         plan={outcome.plan}
-        saveError={save.error}
+        saveError={save.variables?.plan === outcome.plan ? save.error : null}
         onChangeZone={(zone) => preview.mutate({ ...request, zone })}
         onClearAnswers={clearAnswers}
         onConfirm={() => save.mutate({ request, plan: outcome.plan })}
