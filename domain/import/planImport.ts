@@ -6,8 +6,8 @@ import { readOwnCsv } from './own/csv';
 import { planRestore } from './own/restore';
 import type { ImportPlan, KnownTrade } from './plan';
 import { ImportHalted, MAX_FILE_BYTES, refuse, type Answers, type Halt } from './problems';
-import { matchByHand } from './read/matching';
-import { recognize } from './read/sections';
+import { applyColumnMatch } from './read/matching';
+import { recognizeBroker } from './read/sections';
 import { readStatement } from './read/statement';
 import { readTable } from './read/table';
 
@@ -31,7 +31,8 @@ export async function planImport(
 ): Promise<ImportOutcome> {
   try {
     if (file.size > MAX_FILE_BYTES) refuse({ code: 'tooLarge' });
-    const plan = await planText(await file.text(), options, createPace(options.onProgress));
+    const text = await file.text().catch(() => refuse({ code: 'readFailed' }));
+    const plan = await planText(text, options, createPace(options.onProgress));
     plan.skipped.sort((a, b) => a.line - b.line);
     return { kind: 'plan', plan };
   } catch (error) {
@@ -62,7 +63,7 @@ async function readCsv(text: string, { now, zone = NEW_YORK, answers = {} }: Imp
   const ownFile = await readOwnCsv(table, answers, now, pace.part(0.3, 1));
   if (ownFile) return { ownFile, getExcerpt };
 
-  const recognized = (!answers.columns && recognize(rows)) || matchByHand(rows, answers.columns);
+  const recognized = (!answers.columns && recognizeBroker(rows)) || applyColumnMatch(rows, answers.columns);
   const statement = await readStatement(table, recognized, { answers, zone, now }, pace.part(0.3, 1));
   return { broker: recognized.broker, statement, getExcerpt };
 }

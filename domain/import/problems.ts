@@ -50,14 +50,14 @@ export interface SkippedRow {
 
 export type Refusal =
   | { code: 'tooLarge' | 'tooManyRows' | 'empty' | 'notText' | 'notAHistory' | 'noRows' | 'summaryOnly' }
-  | { code: 'damagedBackup' | 'newerBackup' }
+  | { code: 'damagedBackup' | 'newerBackup' | 'readFailed' }
   | { code: 'openQuote'; line: number };
 
 export const MATCHABLE_FIELDS = [
   'date',
-  'time',
   'symbol',
   'side',
+  'time',
   'quantity',
   'price',
   'fees',

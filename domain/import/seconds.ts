@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import type { Instant } from '../time/zone';
 
 // The importer counts time in whole seconds since 1970. A spreadsheet drops fractions of a second when it saves a
@@ -14,6 +15,18 @@ export function parseSeconds(isoText: string): number {
 
 export function toSeconds(epochMs: number): number {
   return Math.floor(epochMs / 1000);
+}
+
+/** Returns a faster `toInstant` for many instants: it formats each distinct day, minute and second once. */
+export function createInstantFormatter(): (seconds: number) => Instant {
+  const formatDay = remembered((midnight: number) => toInstant(midnight).slice(0, 11));
+  const formatMinute = remembered((minuteStart: number) => toInstant(minuteStart).slice(11, 17));
+  const formatSecond = remembered((second: number) => toInstant(second).slice(17));
+  return (seconds) => {
+    const timeOfDay = seconds % DAY_SECONDS;
+    const second = seconds % MINUTE_SECONDS;
+    return formatDay(seconds - timeOfDay) + formatMinute(timeOfDay - second) + formatSecond(second);
+  };
 }
 
 export function toInstant(seconds: number): Instant {

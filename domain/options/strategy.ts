@@ -89,6 +89,12 @@ function toHeld(leg: Leg): Held {
     kind,
     expiry,
     strike: toUnits(strike ?? '0'),
-    shares: runLeg(leg).peak * BigInt(multiplier),
+    shares: getPeakQuantity(leg) * BigInt(multiplier),
   };
+}
+
+/** Most legs have one open, whose quantity is the peak. That avoids `runLeg` for each leg of an import. */
+function getPeakQuantity(leg: Leg): Units {
+  const opens = leg.executions.filter(({ action }) => action === 'open');
+  return opens.length === 1 && opens[0] ? toUnits(opens[0].quantity) : runLeg(leg).peak;
 }

@@ -11,6 +11,8 @@ export interface Zone {
   dayOf(instant: Instant): Day;
   /** The hour, 0 to 23, on this zone's clocks at an instant. */
   hourOf(instant: Instant): number;
+  /** The zone's UTC offset at `epochMs`, in milliseconds. Positive east of Greenwich. */
+  getOffset(epochMs: number): number;
   /**
    * The instant of `day` and `time` (`HH:mm:ss`) in this zone. A repeated time resolves to its first occurrence,
    * and a skipped time moves forward by the gap.
@@ -77,6 +79,7 @@ function createZone(lookUpOffset: (epochMs: number) => number): Zone {
   }
 
   return {
+    getOffset,
     dayOf: (instant) => formatEpochDay(Math.floor(getWallClockMs(instant) / DAY_MS)),
     hourOf: (instant) => new Date(getWallClockMs(instant)).getUTCHours(),
     instantAt(day, time) {

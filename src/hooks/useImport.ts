@@ -20,7 +20,7 @@ export interface ImportRequest {
 
 /** Drives an import: pick a file, preview it with the user's answers, and save the plan. */
 export function useImport() {
-  const { files } = usePorts();
+  const { files, crashes } = usePorts();
   const { journal } = useSession();
   const recordImport = useRecordImport();
   const [progress, setProgress] = useState(0);
@@ -37,6 +37,9 @@ export function useImport() {
         setProgress(fraction);
       });
       return { outcome, entries };
+    },
+    onError(error, request) {
+      if (activeRequest.current === request) crashes.report(error, 'render');
     },
   });
 

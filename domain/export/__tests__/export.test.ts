@@ -94,6 +94,16 @@ test('one unreadable row in a CSV of executions skips its whole trade', async ()
   expect(summarizeSkipped(plan)).toEqual(['2 unreadable', '3 unreadable']);
 });
 
+test.each([
+  ['offsets without a colon', (text) => text.replaceAll('.000Z', '+0000')],
+  ['a space after each comma', (text) => text.replaceAll(',', ', ')],
+  ['semicolons', (text) => text.replaceAll(',', ';')],
+])('a CSV of executions re-saved with %s gives the same trade', async (_description, rewrite) => {
+  const original = createClosedTrade({ updatedAt: IMPORT_TIME.toISOString() });
+  const plan = await getPlan(rewrite(await exportText('executions', [original])));
+  expect(plan.added).toEqual([original]);
+});
+
 test('the CSV of trades has the result of each trade', async () => {
   const text = await exportText('trades', [createClosedTrade({ plannedStop: '48' })]);
   expect(parseRecords(text)).toMatchObject([

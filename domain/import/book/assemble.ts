@@ -11,7 +11,7 @@ import { linkRows } from '../fills/link';
 import { createSourceKeyAssigner } from '../fills/sourceKey';
 import type { ImportPlan, KnownTrade } from '../plan';
 import type { Statement } from '../read/statement';
-import { toSeconds } from '../seconds';
+import { createInstantFormatter, toSeconds } from '../seconds';
 import { bookBatch } from './batch';
 import { getEffectiveSeconds, flagTouched } from './corporateActions';
 import type { Book, Draft, Run } from './draft';
@@ -35,7 +35,14 @@ export async function assembleTrades(
 
   const { skipped, unreadPurchases } = statement;
   const nowSeconds = toSeconds(now.getTime());
-  const run: Run = { nowSeconds, takenStems: new Set(), changed: [], skipped, unreadPurchases };
+  const run: Run = {
+    nowSeconds,
+    formatInstant: createInstantFormatter(),
+    takenStems: new Set(),
+    changed: [],
+    skipped,
+    unreadPurchases,
+  };
   const getBook = remembered((_ticker: string): Book => ({ positions: new Map(), run }));
   const knownFills = new Map<string, KnownFill>();
   await pace

@@ -6,7 +6,14 @@ import { joinedBy, rolledBy } from './belonging';
 import { flagRestruck } from './corporateActions';
 import { bookDeliveries } from './deliveries';
 import type { Book } from './draft';
-import { close, mayCloseUnreadPurchase, mayOpen, obstacleTo, open, type Closing } from './ledger';
+import {
+  closePositions,
+  mayCloseUnreadPurchase,
+  mayOpen,
+  obstacleTo,
+  openPosition,
+  type Closing,
+} from './ledger';
 import { inSpreads, splitIntoOrders, type Fills } from './orders';
 
 /** Books one ticker's fills of one instant, and adds those that cannot be booked to the skipped rows. */
@@ -28,22 +35,22 @@ export function bookBatch(batch: Fills, book: Book): void {
 }
 
 function bookSingleFill(fill: Fill, book: Book): void {
-  if (fill.effect !== 'open') close(book, fill);
-  if (fill.left > 0n && mayOpen(book, fill)) open(book, fill, joinedBy([fill], book));
+  if (fill.effect !== 'open') closePositions(book, fill);
+  if (fill.left > 0n && mayOpen(book, fill)) openPosition(book, fill, joinedBy([fill], book));
 }
 
 /** Books expiries, assignments, exercises and settlements, then the shares that they deliver. */
 function bookEvents(batch: Fills, book: Book): void {
   const closings: Closing[] = [];
   const eventFills = batch.filter(({ event }) => event && event !== 'roll');
-  for (const removal of eventFills.filter(isRemoval)) close(book, removal, closings);
+  for (const removal of eventFills.filter(isRemoval)) closePositions(book, removal, closings);
   const deliveries = eventFills.filter((fill) => !isRemoval(fill));
   bookDeliveries(deliveries, closings, book);
 }
 
 function bookOrder(order: readonly Fill[], book: Book, next?: readonly Fill[]): void {
   const closings: Closing[] = [];
-  order.forEach((fill) => fill.effect !== 'open' && close(book, fill, closings));
+  order.forEach((fill) => fill.effect !== 'open' && closePositions(book, fill, closings));
   const opens = order.filter(
     (fill) => fill.left > 0n && mayOpen(book, fill) && !(next && isCoverOf(next, fill)),
   );
@@ -56,7 +63,10 @@ function bookOpens(opens: Fills, closings: readonly Closing[], book: Book): void
     for (const { execution } of rolled) execution.event = 'roll';
     for (const fill of opens) fill.event = 'roll';
   }
-  opens.reduce((draft, fill) => open(book, fill, draft), rolled[0]?.position.draft ?? joinedBy(opens, book));
+  opens.reduce(
+    (draft, fill) => openPosition(book, fill, draft),
+    rolled[0]?.position.draft ?? joinedBy(opens, book),
+  );
 }
 
 /** A plain Buy that is listed just before a short sale of the same moment covers it. */

@@ -3,7 +3,7 @@ import type { Leg } from '../../trades/schema';
 import { sharesIn } from '../fills/cash';
 import { deliversFor, type Fill } from '../fills/fill';
 import type { Book } from './draft';
-import { close, mayOpen, open, type Closing } from './ledger';
+import { closePositions, mayOpen, openPosition, type Closing } from './ledger';
 
 /** Books the shares of assignments and exercises, in the trades of the options that have just ended. */
 export function bookDeliveries(deliveries: readonly Fill[], ended: readonly Closing[], book: Book): void {
@@ -21,12 +21,13 @@ export function bookDeliveries(deliveries: readonly Fill[], ended: readonly Clos
       const shares = min(claim.shares, fill.left);
       const leftAfter = fill.left - shares;
       claim.shares -= shares;
-      if (fill.effect !== 'open') close(book, fill, [], { first: claim.draft, leave: leftAfter });
+      if (fill.effect !== 'open')
+        closePositions(book, fill, [], { draft: claim.draft, reservedQuantity: leftAfter });
       if (fill.left > leftAfter && (mayOpen(book, fill) || isSpreadAssigned(fill, claim.draft.legs)))
-        open(book, fill, claim.draft, fill.left - leftAfter);
+        openPosition(book, fill, claim.draft, fill.left - leftAfter);
     }
-    if (fill.effect !== 'open') close(book, fill);
-    if (fill.left > 0n && mayOpen(book, fill)) open(book, fill, own[0]?.draft);
+    if (fill.effect !== 'open') closePositions(book, fill);
+    if (fill.left > 0n && mayOpen(book, fill)) openPosition(book, fill, own[0]?.draft);
   }
 }
 

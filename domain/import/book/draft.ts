@@ -1,4 +1,5 @@
 import type { Units } from '../../money/decimal';
+import type { Instant } from '../../time/zone';
 import type { Leg, Trade } from '../../trades/schema';
 import type { SkippedRow } from '../problems';
 import type { Statement } from '../read/statement';
@@ -35,6 +36,7 @@ export interface Position {
 /** What all the books of one import share. */
 export interface Run {
   nowSeconds: number;
+  formatInstant(seconds: number): Instant;
   takenStems: Set<string>;
   /** Every trade that was started or changed. */
   changed: Draft[];
@@ -48,7 +50,7 @@ export interface Book {
   run: Run;
 }
 
-export function newDraft(ticker: string, seconds: number): Draft {
+export function createDraft(ticker: string, seconds: number): Draft {
   return {
     ticker,
     legs: [],

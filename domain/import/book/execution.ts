@@ -2,7 +2,7 @@ import { unitsText, type Units } from '../../money/decimal';
 import { marketClose } from '../../time/zone';
 import type { Execution } from '../../trades/schema';
 import type { Fill } from '../fills/fill';
-import { parseSeconds, toInstant } from '../seconds';
+import { parseSeconds } from '../seconds';
 import { markChanged, type Book, type Draft, type Position } from './draft';
 import { deriveIdStem, numberedId } from './ids';
 
@@ -16,15 +16,15 @@ export function writeExecution(
 ): Execution {
   const { draft } = position;
   const { event, tradeDate, left } = fill;
-  const seconds = Math.min(event ? eventTime(fill, position) : fill.seconds, book.run.nowSeconds);
+  const seconds = Math.min(event ? getEventSeconds(fill, position) : fill.seconds, book.run.nowSeconds);
   const isWhole = quantity === fill.quantity;
   const execution: Execution = {
-    id: nextId(book, draft, fill),
+    id: allocateId(book, draft, fill),
     action,
     quantity: isWhole ? fill.quantityText : unitsText(quantity),
     price: fill.priceText,
     fees: isWhole ? fill.feesText : unitsText(feesOn(fill, left) - feesOn(fill, left - quantity)),
-    executedAt: toInstant(seconds),
+    executedAt: book.run.formatInstant(seconds),
     sourceKey: fill.sourceKey,
   };
   if (event) execution.event = event;
@@ -38,7 +38,7 @@ export function writeExecution(
   return execution;
 }
 
-export function nextId(book: Book, draft: Draft, fill: Fill): string {
+export function allocateId(book: Book, draft: Draft, fill: Fill): string {
   if (!draft.idStem) {
     // A sale through zero can be the first fill of two trades, so its second part has a name of its own.
     let name = fill.left === fill.quantity ? fill.sourceKey : `${fill.sourceKey} ${fill.left}`;
@@ -53,7 +53,7 @@ function feesOn({ fees, quantity }: Fill, part: Units): Units {
 }
 
 /** An expiry is at the market's close, or at the leg's last fill where that came later. */
-function eventTime({ seconds, event, tradeDate }: Fill, { lastSeconds }: Position): number {
+function getEventSeconds({ seconds, event, tradeDate }: Fill, { lastSeconds }: Position): number {
   if (!tradeDate || (event !== 'expiry' && event !== 'settlement')) return seconds;
   return Math.max(parseSeconds(marketClose(tradeDate)), lastSeconds);
 }

@@ -5,7 +5,7 @@ import type { BrokerName } from '../brokers/types';
 import { fillKeyOf, remarkOf } from '../fills/sourceKey';
 import type { KnownTrade } from '../plan';
 import { contractName } from '../read/symbols';
-import { addPosition, newDraft, type Book, type Draft } from './draft';
+import { addPosition, createDraft, type Book, type Draft } from './draft';
 import { stemOf } from './ids';
 
 /** A fill that an earlier import brought in, and how much of it that import left out. */
@@ -44,7 +44,7 @@ export function loadTrade(
 function loadPositions(trade: Trade, standing: Draft['standing'], book: Book): void {
   const legs = trade.legs.map((leg) => ({ ...leg, executions: [...leg.executions] }));
   const needsAttention = trade.needsAttention === true;
-  const draft: Draft = { ...newDraft(trade.ticker, 0), legs, before: trade, standing, needsAttention };
+  const draft: Draft = { ...createDraft(trade.ticker, 0), legs, before: trade, standing, needsAttention };
   for (const leg of legs) {
     const { held } = runLeg(leg);
     if (held === 0n) continue;

@@ -7,13 +7,13 @@ import { toInstant } from '../seconds';
 import {
   addPosition,
   allPositions,
-  newDraft,
+  createDraft,
   removePosition,
   type Book,
   type Draft,
   type Position,
 } from './draft';
-import { nextId, writeExecution } from './execution';
+import { allocateId, writeExecution } from './execution';
 
 /** The part of a fill that closed one position. */
 export interface Closing {
@@ -23,19 +23,23 @@ export interface Closing {
   quantity: Units;
 }
 
-/** Closes as much as it can, from the oldest leg on. A delivery starts in one trade, and may leave some over. */
-export function close(
+/**
+ * Closes as much of `fill` as possible, oldest position first. With `delivery`, it starts in `delivery.draft` and
+ * leaves `delivery.reservedQuantity` of the fill unbooked.
+ */
+export function closePositions(
   book: Book,
   fill: Fill,
   closings?: Closing[],
-  share?: { first: Draft; leave: Units },
+  delivery?: { draft: Draft; reservedQuantity: Units },
 ): void {
   const { name, isAdjusted } = fill.contract;
-  for (let wanted; (wanted = share ? fill.left - share.leave : fill.left) > 0n;) {
-    const position = findPositionToClose(book, fill, share?.first);
+  const reservedQuantity = delivery?.reservedQuantity ?? 0n;
+  while (fill.left > reservedQuantity) {
+    const position = findPositionToClose(book, fill, delivery?.draft);
     if (!position) return;
     const { draft } = position;
-    const quantity = min(wanted, closableAt(position, fill.seconds));
+    const quantity = min(fill.left - reservedQuantity, getClosableQuantity(position, fill.seconds));
     const execution = writeExecution(book, fill, position, 'close', quantity);
     closings?.push({ fill, position, quantity, execution });
     position.held -= quantity;
@@ -45,14 +49,14 @@ export function close(
   }
 }
 
-/** Opens in a trade, or in a new one. */
-export function open(book: Book, fill: Fill, into: Draft | undefined, quantity = fill.left): Draft {
+/** Opens `quantity` of `fill` in the draft `into`, or in a new draft when `into` is undefined. */
+export function openPosition(book: Book, fill: Fill, into: Draft | undefined, quantity = fill.left): Draft {
   const { contract, seconds } = fill;
-  const draft = into ?? newDraft(contract.ticker, seconds);
+  const draft = into ?? createDraft(contract.ticker, seconds);
   let position = into && positionIn(book, into, fill);
   if (!position) {
     const { kind, strike, expiry } = contract;
-    const id = nextId(book, draft, fill);
+    const id = allocateId(book, draft, fill);
     const leg: Leg = {
       id,
       kind,
@@ -103,7 +107,9 @@ export function mayCloseUnreadPurchase({ run }: Book, { side, contract }: Fill):
 export function obstacleTo(book: Book, fill: Fill): Position | undefined {
   return book.positions
     .get(fill.contract.name)
-    ?.find((position) => isLocked(position.draft, fill) && position.held > 0n && faces(fill, position));
+    ?.find(
+      (position) => isLocked(position.draft, fill) && position.held > 0n && opposesPosition(fill, position),
+    );
 }
 
 /** Returns the oldest closable position: in `preferredDraft` first, then imported ones, then hand-logged ones. */
@@ -123,10 +129,14 @@ function findPositionToClose(book: Book, fill: Fill, preferredDraft?: Draft): Po
 }
 
 function mayClose(fill: Fill, position: Position): boolean {
-  return faces(fill, position) && !isLocked(position.draft, fill) && closableAt(position, fill.seconds) > 0n;
+  return (
+    opposesPosition(fill, position) &&
+    !isLocked(position.draft, fill) &&
+    getClosableQuantity(position, fill.seconds) > 0n
+  );
 }
 
-function faces({ side, event, seconds }: Fill, { leg, openedSeconds }: Position): boolean {
+function opposesPosition({ side, event, seconds }: Fill, { leg, openedSeconds }: Position): boolean {
   // Only a short option is assigned, and only a long one is exercised.
   const ownSide = side ?? (event === 'assignment' ? 'buy' : event === 'exercise' ? 'sell' : null);
   return leg.side !== ownSide && openedSeconds <= seconds;
@@ -141,7 +151,7 @@ function isOpen(book: Book, draft: Draft): boolean {
 }
 
 /** When files come out of order, a close may take only what the leg's later executions leave over. */
-function closableAt({ leg, held, lastSeconds }: Position, seconds: number): Units {
+function getClosableQuantity({ leg, held, lastSeconds }: Position, seconds: number): Units {
   if (lastSeconds <= seconds) return held;
   let running = held;
   let least = held;

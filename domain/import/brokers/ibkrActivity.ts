@@ -25,7 +25,7 @@ export const ibkrActivity: Broker = {
         codes: ['Code'],
       },
       required: ['type', 'rowType', 'symbol', 'date', 'quantity', 'price'],
-      read,
+      read: readRow,
     },
     {
       columns: {
@@ -39,7 +39,7 @@ export const ibkrActivity: Broker = {
   ],
 };
 
-function read(row: Row): Reading {
+function readRow(row: Row): Reading {
   if (row.word('rowType') !== 'data') return 'notATrade';
   // One trade is listed as an order, as that order's fills and as the lots it closed.
   const counted = row.wordsIn('detail').has('order') ? 'order' : 'trade';

@@ -50,7 +50,7 @@ export const ibkrFlex: Broker = {
         order: ['IBOrderID'],
       },
       required: ['symbol', 'date', 'quantity', 'price'],
-      read,
+      read: readRow,
     },
     {
       columns: { symbol: ['Symbol'], date: ['Date/Time', 'Report Date'], description: ['ActionDescription'] },
@@ -60,7 +60,7 @@ export const ibkrFlex: Broker = {
   ],
 };
 
-function read(row: Row): Reading {
+function readRow(row: Row): Reading {
   if (!/^(data)?$/.test(row.word('rowType'))) return 'notATrade';
   const counted = row.wordsIn('detail').has('execution') ? 'execution' : 'order';
   return row.word('detail') === counted || !row.text('detail') ? readIbkrFill(row) : 'repeat';

@@ -24,12 +24,12 @@ export const robinhood: Broker = {
         cash: ['Amount'],
       },
       required: ['date', 'symbol', 'side', 'quantity', 'price', 'cash'],
-      read,
+      read: readRow,
     },
   ],
 };
 
-function read(row: Row): Reading {
+function readRow(row: Row): Reading {
   const code = row.word('side');
   if (CORPORATE_ACTIONS.includes(code)) return row.getCorporateAction();
   if (code === 'cil') return 'corporateAction';

@@ -20,12 +20,12 @@ export const schwab: Broker = {
         cash: ['Amount'],
       },
       required: ['date', 'side', 'symbol', 'quantity', 'price', 'fees'],
-      read,
+      read: readRow,
     },
   ],
 };
 
-function read(row: Row): Reading {
+function readRow(row: Row): Reading {
   const word = row.word('side');
   // In "04/20/2026 as of 04/17/2026" the second date is the event's.
   const date = row.text('date').replace(/^.*as of\s*/i, '');

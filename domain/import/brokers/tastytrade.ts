@@ -30,7 +30,7 @@ export const tastytrade: Broker = {
         currency: ['Currency'],
       },
       required: ['date', 'type', 'side', 'symbol', 'asset', 'gross', 'quantity'],
-      read,
+      read: readRow,
     },
     {
       // The tastyworks history page, whose Symbol is the underlying.
@@ -48,12 +48,12 @@ export const tastytrade: Broker = {
         description: ['Description'],
       },
       required: ['date', 'type', 'subType', 'symbol', 'quantity', 'gross'],
-      read,
+      read: readRow,
     },
   ],
 };
 
-function read(row: Row): Reading {
+function readRow(row: Row): Reading {
   const isDelivery = row.word('type') === 'receivedeliver';
   if (!isDelivery && row.word('type') !== 'trade') return 'notATrade';
   if (row.word('asset').startsWith('future')) return 'futures';

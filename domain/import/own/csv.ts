@@ -8,7 +8,7 @@ import { MULTIPLIERS } from '../../trades/schema';
 import { refuse, skippedBy, type Answers } from '../problems';
 import { createCells, type Cells } from '../read/cells';
 import { TITLE_ROWS } from '../read/sections';
-import { spellingOf } from '../read/spelling';
+import { createSpelling } from '../read/spelling';
 import type { Table, TableRow } from '../read/table';
 import { wordOf } from '../read/words';
 import type { OwnFile } from './restore';
@@ -36,7 +36,7 @@ export async function readOwnCsv(
       heading.map(wordOf).indexOf(wordOf(name)),
     ]),
   ) as Record<ExecutionColumn, number>;
-  const cells = createCells({ heading, columns, rows }, spellingOf(table, rows, answers));
+  const cells = createCells({ heading, columns, rows }, createSpelling(table, rows, answers));
   const written = (row: TableRow, field: ExecutionColumn) => unguardText(row.cells[columns[field]] ?? '');
   const file: OwnFile = { trades: [], skipped: [] };
 
@@ -103,12 +103,17 @@ function readExecution(cells: OwnCells, row: TableRow) {
     quantity: unitsText(cells.requiredNumber('quantity')),
     price: unitsText(cells.requiredNumber('price')),
     fees: decimalIn(cells, 'fees') ?? '0',
-    executedAt: cells.text('executedAt').replace(' ', 'T'),
+    executedAt: normalizeInstant(cells.text('executedAt')),
     event: cells.word('event') || null,
     tradeDate: dayIn(cells, 'tradeDate'),
     sourceKey: unguardText(cells.text('sourceKey')) || null,
     priceAllocated: cells.word('priceAllocated') === 'yes',
   };
+}
+
+/** Accepts a space in place of the `T`, and an offset without its colon. */
+function normalizeInstant(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 }
 
 function oneOf<const T extends string>(cells: OwnCells, field: ExecutionColumn, choices: readonly T[]): T {

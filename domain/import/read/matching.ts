@@ -9,7 +9,7 @@ const SAMPLED_ROWS = 100;
 const SAMPLE_LENGTH = 40;
 
 /** Reads a file of no known layout by the columns that the user matched, and asks for them first. */
-export function matchByHand(rows: readonly TableRow[], match: ColumnMatch | undefined): Recognized {
+export function applyColumnMatch(rows: readonly TableRow[], match: ColumnMatch | undefined): Recognized {
   const firstData = rows.slice(0, TITLE_ROWS + SAMPLED_ROWS).findIndex(couldBeAFill);
   if (firstData < 0) refuse({ code: 'notAHistory' });
 

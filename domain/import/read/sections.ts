@@ -26,7 +26,7 @@ const MOST_HEADINGS_TRIED = 300;
 const MAX_INSPECTED_LENGTH = 40;
 
 /** Finds the broker by the file's headers and cuts the file into its tables. Titles are dropped. */
-export function recognize(rows: readonly TableRow[]): Recognized | null {
+export function recognizeBroker(rows: readonly TableRow[]): Recognized | null {
   const candidates = rows
     .filter((row, index) => index < TITLE_ROWS || row.isHeading)
     .slice(0, MOST_HEADINGS_TRIED)

@@ -19,7 +19,7 @@ export interface Spelling extends Pick<Table, 'needsNormalization'> {
 const ENOUGH_PROOFS = 200;
 const LONGEST_PROOF = 64;
 
-export function spellingOf(
+export function createSpelling(
   table: Table,
   rows: readonly TableRow[],
   answers: Answers,

@@ -18,7 +18,7 @@ import { HOUR_SECONDS, toSeconds } from '../seconds';
 import { createCells } from './cells';
 import { createRow, type Row } from './row';
 import type { Recognized, Section } from './sections';
-import { spellingOf } from './spelling';
+import { createSpelling } from './spelling';
 import { createSymbolReader, getContractKey } from './symbols';
 import { isFilled, type Table, type TableRow } from './table';
 
@@ -84,7 +84,7 @@ export async function readStatement(
   let readRowCount = 0;
   for (const section of sections) {
     const { layout, rows } = section;
-    const cells = createCells(section, spellingOf(table, rows, answers, broker.writesMonthFirst));
+    const cells = createCells(section, createSpelling(table, rows, answers, broker.writesMonthFirst));
     const reader = createRow(cells, symbols, zone);
     const startFraction = readRowCount / table.rows.length;
     readRowCount += rows.length;

@@ -44,7 +44,8 @@ export async function readTable(fileText: string, pace: Pace): Promise<Table> {
 
   function appendChunk({ data, errors }: Papa.ParseResult<string[]>): void {
     const damaged = new Set(errors.map(({ row }) => row));
-    data.forEach((cells, index) => {
+    data.forEach((parsedCells, index) => {
+      const cells = separator === delimiter ? parsedCells : parsedCells.map((cell) => cell.replace(/^ /, ''));
       const breaks = mayBreakLines ? cells.join('').split(newline).length - 1 : 0;
       const isDamaged = damaged.has(index);
       if (isDamaged && breaks > 0) openQuoteLine ||= line;

@@ -1,5 +1,5 @@
-import { marketClose, type Day, type Zone } from '../../time/zone';
-import { HOUR_SECONDS, parseSeconds, toInstant } from '../seconds';
+import { DAY_MS, marketClose, type Day, type Zone } from '../../time/zone';
+import { parseSeconds, toInstant, toSeconds } from '../seconds';
 import type { Clock } from './dates';
 
 /** When a row happened. */
@@ -14,18 +14,14 @@ export interface When {
   isLocal: boolean;
 }
 
-// Daylight saving transitions occur at night, so the UTC offset at noon applies from 04:00 to 22:00.
-const STABLE_OFFSET_START_SECONDS = 4 * HOUR_SECONDS;
-const STABLE_OFFSET_END_SECONDS = 22 * HOUR_SECONDS;
-
 /** Converts a time of day on one calendar day to a `When`. A null clock means that only the date is known. */
 export type ClockResolver = (clock: Clock | null) => When;
 
-/** Queries `zone` once for the day instead of once per row. */
+/** Queries `zone` once for the day instead of once per row, except near a daylight saving change. */
 export function createClockResolver(day: Day, zone: Zone): ClockResolver {
   const utcMidnight = parseSeconds(day);
+  const zoneOffsetSeconds = getConstantOffset(zone, utcMidnight * 1000);
   let dateOnly: When | undefined;
-  let localMidnight: number | undefined;
 
   return (clock) => {
     // Spreadsheets write a date without a time as midnight.
@@ -41,11 +37,16 @@ export function createClockResolver(day: Day, zone: Zone): ClockResolver {
     const stamp = utcMidnight + clock.seconds - (clock.offsetSeconds ?? 0);
     if (clock.offsetSeconds !== null) return { seconds: stamp, tradeDate: undefined, stamp, isLocal: false };
 
-    localMidnight ??= parseSeconds(zone.instantAt(day, '12:00:00')) - 12 * HOUR_SECONDS;
     const seconds =
-      clock.seconds >= STABLE_OFFSET_START_SECONDS && clock.seconds < STABLE_OFFSET_END_SECONDS
-        ? localMidnight + clock.seconds
-        : parseSeconds(zone.instantAt(day, toInstant(clock.seconds).slice(11, 19)));
+      zoneOffsetSeconds === null
+        ? parseSeconds(zone.instantAt(day, toInstant(clock.seconds).slice(11, 19)))
+        : stamp - zoneOffsetSeconds;
     return { seconds, tradeDate: undefined, stamp, isLocal: true };
   };
+}
+
+/** Returns the UTC offset of `zone` in seconds, or null if it changes on the given day or an adjacent one. */
+function getConstantOffset(zone: Zone, utcMidnightMs: number): number | null {
+  const offsetMs = zone.getOffset(utcMidnightMs - DAY_MS);
+  return offsetMs === zone.getOffset(utcMidnightMs + 2 * DAY_MS) ? toSeconds(offsetMs) : null;
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Answers } from '@domain/import/problems';
 import type { ImportRequest, useImport } from '@/hooks/useImport';
 import { AmbiguityStep } from './AmbiguityStep';
@@ -11,12 +12,16 @@ import { RefusalStep } from './RefusalStep';
 
 /** Renders the step that the state of `useImport` calls for. */
 export function ImportSteps({ pick, preview, save, progress, resetImport }: ReturnType<typeof useImport>) {
+  const { t } = useTranslation();
   // The request whose columns the user is matching again. Its match prefills the form.
   const [rematchedRequest, setRematchedRequest] = useState<ImportRequest>();
 
-  if (preview.isIdle || preview.isError || pick.isError) {
-    return <PickStep hasFailed={pick.isError || preview.isError} onPick={pick.mutate} />;
-  }
+  if (pick.isError)
+    return <PickStep errorMessage={t('transfer.import.refusal.readFailed')} onPick={pick.mutate} />;
+  if (preview.isError)
+    return <PickStep errorMessage={t('transfer.import.pick.crashed')} onPick={pick.mutate} />;
+  if (preview.isIdle) return <PickStep onPick={pick.mutate} />;
+
   const request = preview.variables;
   const fileName = request.file.name;
   if (preview.isPending) {

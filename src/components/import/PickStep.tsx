@@ -8,12 +8,12 @@ import { LastImportCard } from './LastImportCard';
 const SOURCES = ['tastytrade', 'schwab', 'robinhood', 'ibkr', 'sheet'] as const;
 const TEMPLATE_FILE = { name: 'tickquill-template.csv', mimeType: 'text/csv', text: SPREADSHEET_TEMPLATE };
 
-export function PickStep({ hasFailed, onPick }: { hasFailed: boolean; onPick(): void }) {
+export function PickStep({ errorMessage, onPick }: { errorMessage?: string; onPick(): void }) {
   const { t } = useTranslation();
   const shareFile = useShareFile();
   return (
     <Scroll>
-      {hasFailed && <Notice tone="loss" message={t('transfer.import.pick.failed')} />}
+      {!!errorMessage && <Notice tone="loss" message={errorMessage} />}
       <Card isList>
         <Placeholder
           icon="upload_file"

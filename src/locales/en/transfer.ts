@@ -8,7 +8,7 @@ const importing = {
     privacy: 'The file is read on this phone. Nothing is saved until you have seen the preview.',
     guide: 'Where to find it',
     template: 'Share a template',
-    failed: "The file couldn't be opened. If it is in cloud storage, download it first.",
+    crashed: 'Tickquill hit an error while reading this file. Nothing was changed.',
   },
   guide: {
     tastytrade: 'History, then Transactions. Choose the dates and download the CSV.',
@@ -37,6 +37,7 @@ const importing = {
     tooLarge: 'It is larger than {{megabytes}} MB. Export a shorter period and import the files one by one.',
     tooManyRows:
       'It has more than {{rows, number}} rows. Export a shorter period and import the files one by one.',
+    readFailed: "The file couldn't be opened. If it is in cloud storage, download it first.",
     empty: 'It is empty. Export it again.',
     notText: "It isn't a CSV text file. Open it in a spreadsheet and save it as CSV UTF-8.",
     notAHistory: "It isn't a [trade] history: no row has a date, a symbol, a quantity and a price.",
