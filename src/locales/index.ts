@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { ThemeName } from '@domain/settings';
+import { formatNumber } from '@/lib/numbers';
 import { useAppearanceStore } from '@/stores/appearanceStore';
 import { en } from './en';
 import { inTermsOf } from './terms';
@@ -26,5 +27,8 @@ void i18n.use(initReactI18next).init({
   // React Native draws text as text, so there is nothing to escape.
   interpolation: { escapeValue: false },
 });
+
+// `{{count, number}}` groups digits with the device's separators, as amounts do.
+i18n.services.formatter?.add('number', (value: number) => formatNumber(String(value)));
 
 useAppearanceStore.subscribe(({ theme }) => void i18n.changeLanguage(LANGUAGES[theme]));

@@ -1,7 +1,9 @@
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { max, ONE, sum, toUnits, unitsText, type Units } from '@domain/money/decimal';
 import { allocateFees, allocateNetPrice, type OrderPart } from '@domain/options/allocation';
 import { payoffOf } from '@domain/options/payoff';
 import { runLeg, withExecution } from '@domain/trades/leg';
+import type { Moment } from '@domain/trades/result';
 import type { Leg } from '@domain/trades/schema';
 import { WHOLE_FORM, type Reader } from './reader';
 import { allowsNetPrice, countsContracts, getLotSize, type Fill, type Round } from './round';
@@ -53,18 +55,29 @@ export function readRound(legs: Leg[], round: Round, name: string, reader: Reade
 
   return parts.reduce((current, { leg, fill, quantity }, index) => {
     const price = prices[index] ?? '0';
+    const moment = fill.moment ?? round.moment ?? { executedAt: reader.now };
     return withExecution(current, leg.id, {
       id: fill.id,
       action: round.action,
       quantity: unitsText(quantity),
       price,
       fees: fees[index] ?? '0',
-      ...(fill.moment ?? round.moment ?? { executedAt: reader.now }),
+      ...(fill.stored ? moment : alignToExistingFills(moment, leg)),
       event: round.event,
       sourceKey: fill.stored?.sourceKey,
       priceAllocated: isNet || fill.stored?.allocatedPrice === price || undefined,
     });
   }, legs);
+}
+
+/** The picker has no seconds, so a time in the same minute as an existing fill of `leg` is moved up to that fill. */
+function alignToExistingFills(moment: Moment, leg: Leg): Moment {
+  const lastInstant = leg.executions
+    .map((execution) => execution.executedAt)
+    .filter((instant) => instant > moment.executedAt && isSameMinute(instant, moment.executedAt))
+    .sort()
+    .at(-1);
+  return lastInstant ? { ...moment, executedAt: lastInstant } : moment;
 }
 
 /** What the user chose, else what the legs suggest: a position that can only lose at expiry was sold for a credit. */

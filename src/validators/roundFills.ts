@@ -9,6 +9,12 @@ import { countsContracts, withLeg, type Round } from './round';
 
 type Legs = readonly Pick<Leg, 'id' | 'kind'>[];
 
+/** Removes `leg` from `round` if it has a fill there, and adds it otherwise. */
+export function toggleFill(round: Round, leg: Legs[number], legs: Legs): Round {
+  if (leg.id in round.fills) return removeFill(round, leg.id, legs);
+  return leg.kind === 'stock' ? withLeg(round, leg.id, true) : addOptionFill(round, leg.id, legs);
+}
+
 /** Adds the option `legId`. In a round of shares, they keep their quantity and the option gets one contract. */
 export function addOptionFill(round: Round, legId: string, legs: Legs): Round {
   if (countsContracts(round, legs) || round.quantity.trim() === '') return withLeg(round, legId, true);

@@ -58,7 +58,14 @@ function NewLegs({ legs }: { legs: readonly Leg[] }) {
           <Fragment key={leg.id}>
             <GridRow
               leg={<Text variant="strong">{words.position({ ...leg, strike: null })}</Text>}
-              strike={<NumberInput hidesLabel name={strike} label={t('actions.roll.strike', { old })} />}
+              strike={
+                <NumberInput
+                  hidesLabel
+                  selectTextOnFocus
+                  name={strike}
+                  label={t('actions.roll.strike', { old })}
+                />
+              }
               price={<PriceCell name="entry" legId={next.id} label={t('actions.roll.price', { old })} />}
             />
             <Errors names={[strike, `entry.fills.${next.id}.price`]} />

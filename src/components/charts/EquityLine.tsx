@@ -1,6 +1,6 @@
 import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
 import { equityCurve } from '@domain/insights/overview';
@@ -9,8 +9,9 @@ import type { Entry } from '@domain/trades/entry';
 import { Column, Row, Text } from '@/components/common';
 import { useMoney } from '@/hooks/useMoney';
 import { useWidth } from '@/hooks/useWidth';
-import { themedStyles, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 import { BARE_CHART } from './bareChart';
+import { createSignedAxis } from './signedAxis';
 import { thinOut } from './thinOut';
 
 interface EquityLineProps {
@@ -20,7 +21,6 @@ interface EquityLineProps {
 }
 
 const MAX_POINTS = 120;
-const SCALE = 100;
 const TOP_PADDING = 10;
 
 /** Cumulative P&L from zero, a point per closed trade. Draws nothing without one. */
@@ -28,7 +28,6 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
   const { t } = useTranslation();
   const { pnl } = useMoney();
   const { colors } = useTheme();
-  const styles = useStyles();
   const { width, onLayout } = useWidth();
   const gradientId = useId();
 
@@ -36,7 +35,7 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
   if (values.length < 2) return null;
   const points = thinOut(values, MAX_POINTS);
   const [low, high, end] = [points.reduce(min), points.reduce(max), points.at(-1) ?? 0n];
-  const scaleValue = (value: bigint) => (plotAmount(value - low) / (plotAmount(high - low) || 1)) * SCALE;
+  const { scaledValues, axisProps } = createSignedAxis(points.map(plotAmount), height);
   const color = end < 0n ? colors.loss : colors.gain;
   const trades = t('common.tradeCount', { count: values.length - 1 });
 
@@ -49,16 +48,15 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
         onLayout={onLayout}
         style={[styles.frame, { height: height + TOP_PADDING + 2 }]}
       >
-        <View style={[styles.zero, { top: TOP_PADDING + height * (1 - scaleValue(0n) / SCALE) }]} />
         {width > 0 && (
           <LineChart
             {...BARE_CHART}
+            {...axisProps}
             areaChart
             hideDataPoints
-            data={points.map((point) => ({ value: scaleValue(point) }))}
+            data={scaledValues.map((value) => ({ value }))}
             width={width}
-            height={height}
-            maxValue={SCALE}
+            xAxisColor={colors.outline}
             spacing={(width - 2) / (points.length - 1)}
             initialSpacing={1}
             thickness={2}
@@ -67,8 +65,8 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
             areaGradientId={gradientId}
             areaGradientComponent={() => (
               <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-                <Stop offset={0} stopColor={color} stopOpacity={0.2} />
-                <Stop offset={1} stopColor={color} stopOpacity={0.06} />
+                <Stop offset={0} stopColor={color} stopOpacity={0.22} />
+                <Stop offset={1} stopColor={color} stopOpacity={0.1} />
               </LinearGradient>
             )}
           />
@@ -84,7 +82,4 @@ export const EquityLine = memo(function EquityLine({ entries, height, showsRange
   );
 });
 
-const useStyles = themedStyles(({ colors }) => ({
-  frame: { overflow: 'hidden', pointerEvents: 'none' },
-  zero: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.outline },
-}));
+const styles = StyleSheet.create({ frame: { overflow: 'hidden', pointerEvents: 'none' } });

@@ -19,16 +19,18 @@ export function PayoffCard({ legs }: { legs: Leg[] }) {
   if (hasSeveralExpiries(position)) return isOpen && <Notice message={t('charts.payoffMixed')} />;
 
   const payoff = payoffOf(position);
-  const extreme = (amount: Amount | null) =>
+  const formatLimit = (amount: Amount | null) =>
     amount === null ? t('charts.unlimited') : pnl(amount).replace(/\D00$/, '');
-  const maxProfit = extreme(payoff.maxProfit);
-  const maxLoss = extreme(payoff.maxLoss);
+  const maxProfit = formatLimit(payoff.maxProfit);
+  const maxLoss = formatLimit(payoff.maxLoss);
   const breakevens = dotted(...payoff.breakevens.map((price) => formatPrice(price))) || DASH;
+  const hasOptions = position.holdings.some(({ leg }) => leg.kind !== 'stock');
+  const openCaptionKey = hasOptions ? 'charts.payoff' : 'charts.payoffShares';
   const isAdjusted = legs.some((leg) => leg.executions.some(({ action }) => action === 'close'));
 
   return (
     <Card>
-      <Text variant="caption">{t(isOpen ? 'charts.payoff' : 'charts.payoffAsOpened')}</Text>
+      <Text variant="caption">{t(isOpen ? openCaptionKey : 'charts.payoffAsOpened')}</Text>
       <PayoffDiagram
         position={position}
         payoff={payoff}

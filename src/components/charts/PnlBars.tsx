@@ -6,6 +6,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useWidth } from '@/hooks/useWidth';
 import { SPACE, useTheme } from '@/theme';
 import { BARE_CHART } from './bareChart';
+import { createSignedAxis } from './signedAxis';
 
 interface Bar {
   name: string;
@@ -14,8 +15,7 @@ interface Bar {
   amount: Amount;
 }
 
-const STEPS = 20;
-const STEP_HEIGHT = 6;
+const PLOT_HEIGHT = 120;
 
 /** Gains above a zero line and losses below it. */
 export function PnlBars({ bars }: { bars: readonly Bar[] }) {
@@ -24,9 +24,7 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
   const { width, onLayout } = useWidth();
 
   const values = bars.map(({ amount }) => plotAmount(amount));
-  const step = (Math.max(...values, 0) - Math.min(...values, 0) || 1) / STEPS;
-  const positiveStepCount = Math.max(Math.ceil(Math.max(...values) / step), 1);
-  const negativeStepCount = Math.max(Math.ceil(-Math.min(...values) / step), 0);
+  const { scaledValues, axisProps } = createSignedAxis(values, PLOT_HEIGHT);
   const columnWidth = width / bars.length;
   const barWidth = Math.min(columnWidth * 0.6, 40);
 
@@ -41,7 +39,7 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
         style={[
           styles.plot,
           {
-            height: (positiveStepCount + negativeStepCount) * STEP_HEIGHT + SPACE.md + SPACE.sm,
+            height: PLOT_HEIGHT + SPACE.md + SPACE.sm,
             paddingLeft: (columnWidth - barWidth) / 2,
           },
         ]}
@@ -49,9 +47,10 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
         {width > 0 && (
           <BarChart
             {...BARE_CHART}
+            {...axisProps}
             disablePress
-            data={values.map((value) => ({
-              value: value / step,
+            data={scaledValues.map((value) => ({
+              value,
               frontColor: value < 0 ? colors.loss : colors.gain,
             }))}
             width={width}
@@ -62,13 +61,6 @@ export function PnlBars({ bars }: { bars: readonly Bar[] }) {
             xAxisLength={width - (columnWidth - barWidth)}
             barBorderTopLeftRadius={3}
             barBorderTopRightRadius={3}
-            stepValue={1}
-            stepHeight={STEP_HEIGHT}
-            maxValue={positiveStepCount}
-            noOfSections={positiveStepCount}
-            mostNegativeValue={-negativeStepCount}
-            noOfSectionsBelowXAxis={negativeStepCount}
-            xAxisThickness={1}
             xAxisColor={colors.outline}
           />
         )}

@@ -4,7 +4,6 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +16,12 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-interface SheetProps extends Pick<BottomSheetModalProps, 'footerComponent'> {
+interface SheetProps {
   title: string;
   /** Keeps a swipe or a tap outside from closing it, so that `onClose` can ask first. */
   isPinned?: boolean;
+  /** Stays visible below the scrolling content. A sheet with a footer takes the full height. */
+  footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
@@ -28,10 +29,11 @@ interface SheetProps extends Pick<BottomSheetModalProps, 'footerComponent'> {
 /** Tells a text input that it has to move its sheet with the keyboard. */
 export const InSheet = createContext(false);
 
-const SLIDE = { duration: 220 };
+const ANIMATION_CONFIG = { duration: 220 };
+const FULL_HEIGHT = ['100%'];
 
 /** A bottom sheet, open for as long as it is mounted. Its children render outside the screen's contexts. */
-export function Sheet({ title, isPinned, footerComponent, onClose, children }: SheetProps) {
+export function Sheet({ title, isPinned, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -55,24 +57,22 @@ export function Sheet({ title, isPinned, footerComponent, onClose, children }: S
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={top + SPACE.lg}
-      animationConfigs={SLIDE}
+      animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       enablePanDownToClose={!isPinned}
       backdropComponent={isPinned ? FixedBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      footerComponent={footerComponent}
+      enableDynamicSizing={!footer}
+      snapPoints={footer ? FULL_HEIGHT : undefined}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        enableFooterMarginAdjustment={footerComponent !== undefined}
-      >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column
           role="dialog"
           aria-label={title}
           gap="md"
-          style={[styles.content, { paddingBottom: SPACE.lg + bottom }]}
+          style={[styles.content, { paddingBottom: SPACE.lg + (footer ? 0 : bottom) }]}
         >
           <Row spreads style={styles.header}>
             <Text role="heading" variant="heading">
@@ -83,6 +83,7 @@ export function Sheet({ title, isPinned, footerComponent, onClose, children }: S
           <InSheet value>{children}</InSheet>
         </Column>
       </BottomSheetScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom: SPACE.md + bottom }]}>{footer}</View>}
     </BottomSheetModal>
   );
 }
@@ -135,4 +136,10 @@ const useStyles = themedStyles(({ colors, radius }) => ({
   },
   header: { marginRight: -SPACE.sm, marginBottom: -SPACE.xs },
   content: { paddingHorizontal: SPACE.lg },
+  footer: {
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderTopColor: colors.outline,
+    borderTopWidth: 1,
+  },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceRow } from '@/components/common';
 import { withoutLeg } from '@/validators/layout';
-import { withLeg } from '@/validators/round';
+import { toggleFill } from '@/validators/roundFills';
 import type { TradeValues } from '@/validators/tradeValues';
 import { FillInputs } from './FillInputs';
 import { useScope } from './FormScope';
@@ -32,7 +32,7 @@ export function LegOptions({ legId }: { legId: string }) {
             title={t('form.openedLater')}
             caption={t('form.openedLaterHow')}
             isChosen={!isInEntry}
-            onPress={() => set('rounds.0', withLeg(entry, legId, !isInEntry))}
+            onPress={() => set('rounds.0', toggleFill(entry, leg, values.legs))}
           />
           <Button
             look="danger"

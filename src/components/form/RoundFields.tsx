@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Leg } from '@domain/trades/schema';
 import { ChoiceRow, Column } from '@/components/common';
 import { useTradeWords } from '@/hooks/useTradeWords';
-import { withLeg, type Round } from '@/validators/round';
+import type { Round } from '@/validators/round';
+import { toggleFill } from '@/validators/roundFills';
 import { FillInputs, LegMenu } from './FillInputs';
 import { useScope } from './FormScope';
 import { FillNotes, GridHeading, GridRow, PriceCell } from './LegGrid';
@@ -32,7 +33,7 @@ export function RoundFields({ name, legs, captionOf }: RoundFieldsProps) {
       {!soleLegId &&
         legs.map((leg) => {
           const title = words.position(leg);
-          const takesPart = leg.id in round.fills;
+          const isIncluded = leg.id in round.fills;
           return (
             <Fragment key={leg.id}>
               <GridRow
@@ -41,8 +42,8 @@ export function RoundFields({ name, legs, captionOf }: RoundFieldsProps) {
                     role="checkbox"
                     title={title}
                     caption={captionOf?.(leg)}
-                    isChosen={takesPart}
-                    onPress={() => set(name, withLeg(round, leg.id, !takesPart))}
+                    isChosen={isIncluded}
+                    onPress={() => set(name, toggleFill(round, leg, legs))}
                   />
                 }
                 price={
@@ -53,7 +54,7 @@ export function RoundFields({ name, legs, captionOf }: RoundFieldsProps) {
                   />
                 }
                 more={
-                  takesPart ? (
+                  isIncluded ? (
                     <LegMenu title={title}>
                       <FillInputs name={name} leg={leg} />
                     </LegMenu>

@@ -55,6 +55,7 @@ export function RoundTerms({ name, soleLegId, lead }: RoundTermsProps) {
           name={`${name}.quantity`}
           label={t(inContracts ? 'form.contracts' : 'form.shares')}
           placeholder={round.action === 'close' ? t('form.all') : undefined}
+          selectTextOnFocus={inContracts || round.action === 'close'}
           inputMode={inContracts ? 'numeric' : 'decimal'}
           width={soleLegId ? 116 : 80}
         />

@@ -57,7 +57,7 @@ export function TextInputFor({ name, ...field }: Named & FieldProps) {
 }
 
 export function NumberInput(props: Named & FieldProps) {
-  return <TextInputFor inputMode="decimal" selectTextOnFocus {...props} />;
+  return <TextInputFor inputMode="decimal" {...props} />;
 }
 
 export function MomentInput({ name, otherwise, ...tile }: PickerInputProps) {

@@ -22,7 +22,7 @@ interface ChoicesProps<T> {
 export function FilterSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('journal.filters')} footerComponent={FilterFooter} onClose={onClose}>
+    <Sheet title={t('journal.filters')} footer={<FilterFooter onClose={onClose} />} onClose={onClose}>
       <FilterFields />
     </Sheet>
   );

@@ -1,5 +1,7 @@
 import { i18n, LANGUAGES } from '..';
 
+jest.mock('expo-localization', () => ({ getLocales: () => [{ decimalSeparator: '.' }] }));
+
 const TRADER_TERM = /\b(trade[sdr]?|traders|P&Ls?|credits?|levels?)\b/i;
 
 /** The theme's own name, an option's net credit and the title of a broker's report section are not themed. */

@@ -107,7 +107,7 @@ export const actions = {
   expiry: { title: 'Expired', done: 'Expiry saved', how: 'These options close at 0 on their expiry date.' },
   delivery: {
     title: 'Assigned or exercised',
-    done: 'Delivery saved',
+    done: 'Assignment or exercise saved',
     how: 'The option closes at 0, and shares change hands at the strike in this same [trade].',
     atExpiry: 'At expiry',
     leaveOut: 'Leave out shares held elsewhere',

@@ -53,6 +53,7 @@ export const charts = {
   high: 'High {{amount}}',
   low: 'Low {{amount}}',
   payoff: 'Payoff at expiry · before fees',
+  payoffShares: 'Payoff by share price · before fees',
   payoffAsOpened: 'Payoff at expiry, as opened · before fees',
   payoffSummary:
     'Payoff at expiry before fees: max profit {{maxProfit}}, max loss {{maxLoss}}, breakevens {{breakevens}}',

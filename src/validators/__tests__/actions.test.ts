@@ -52,6 +52,12 @@ describe('closing', () => {
     ]);
   });
 
+  test('at a picked 09:31 follows an open at 09:31:27', () => {
+    const saved = trade([leg('buy stock', open(100, 10, { executedAt: '2026-03-02T09:31:27Z' }))]);
+    const moment = { executedAt: '2026-03-02T09:31:00.000Z' };
+    expect(getResult(submitExit(saved, ['11'], { moment }))).toEqual(['closed', '100']);
+  });
+
   test('a condor by net price pays a debit', () => {
     const reading = submitExit(trade(createCondorLegs()), [], { net: { price: '0.75', side: null } });
     expect(getResult(reading)).toEqual(['closed', '150']);
