@@ -22,6 +22,8 @@ const SESSION_SETUP = `
   SET DateStyle = ISO;
   -- Compiling a page's nested subqueries takes far longer than running them.
   SET jit = off;
+  -- With the default of 4 and stale statistics, each pull page sorts all of the user's remaining rows.
+  SET random_page_cost = 1.1;
   -- A frozen process must not hold a user's lock for good.
   SET idle_in_transaction_session_timeout = '30s'`;
 

@@ -26,10 +26,10 @@ const LOAD_KNOWN = `
     (SELECT json_agg(json_build_object(
        'trade', json_build_object(${TRADE_FIELDS}), 'deleted', t.deleted, 'revision', t.revision,
        'aliases', t.aliases, 'lastDeletedAt', iso(t.last_deleted_at)))
-     FROM trades t WHERE user_id = $1 AND id = ANY($2)) AS trades,
-    (SELECT json_agg(${CONFLICT_JSON}) FROM conflicts c WHERE user_id = $1 AND id = ANY($3)) AS conflicts,
-    (SELECT json_agg(json_build_array(id, status)) FROM receipts WHERE user_id = $1 AND id = ANY($4)) AS receipts,
-    (SELECT json_agg(${XP_EVENT_JSON}) FROM xp_events x WHERE user_id = $1 AND id = ANY($5)) AS "xpEvents"`;
+     FROM ${selectByIds('trades', '$2')} t) AS trades,
+    (SELECT json_agg(${CONFLICT_JSON}) FROM ${selectByIds('conflicts', '$3')} c) AS conflicts,
+    (SELECT json_agg(json_build_array(id, status)) FROM ${selectByIds('receipts', '$4')} r) AS receipts,
+    (SELECT json_agg(${XP_EVENT_JSON}) FROM ${selectByIds('xp_events', '$5')} x) AS "xpEvents"`;
 
 /** Applies a device's outbox items in one transaction, whose statements don't grow with their number. */
 export function push(
@@ -86,4 +86,15 @@ async function saveChanged(change: AccountChange, known: SyncRows, changed: Sync
 
   const receipts = [...changed.receipts].map(([id, status]) => ({ user_id: change.account.id, id, status }));
   await insertRows(change.sql, 'receipts', receipts);
+}
+
+/**
+ * Builds a subquery for the rows of user $1 with the ids in `idsParameter`, with one index lookup per id.
+ * `id = ANY(…)` reads all of a user's rows while the table statistics predate that user's first sync.
+ * `LIMIT 1` stops the planner from turning the lookups into a join with the same plan.
+ */
+function selectByIds(table: string, idsParameter: string): string {
+  return `(
+    SELECT stored.* FROM (SELECT DISTINCT unnest(${idsParameter}::uuid[]) AS id) AS requested,
+    LATERAL (SELECT * FROM ${table} WHERE user_id = $1 AND id = requested.id LIMIT 1) AS stored)`;
 }
