@@ -6,6 +6,7 @@ import { version } from '../package.json';
 import { API_URL } from './web/apiUrl';
 import { DatePicker } from './web/DatePicker';
 import { files } from './web/files';
+import './web/hiddenScreens.css';
 import { PhoneFrame } from './web/PhoneFrame';
 import { storage, vault } from './web/storage';
 

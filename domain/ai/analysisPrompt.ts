@@ -1,5 +1,5 @@
 import { daysToExpiryAtEntry } from '../insights/breakdowns';
-import { habitsOf, MIN_SAMPLE, usualRisk } from '../insights/habits';
+import { getHabits, MIN_SAMPLE, usualRisk } from '../insights/habits';
 import { exposureOf, returnOnRisk, shareOfMaxProfit } from '../insights/risk';
 import { abs, ratio, unitsText, type Units } from '../money/decimal';
 import { NEW_YORK, type Zone } from '../time/zone';
@@ -81,7 +81,7 @@ function tradeFacts(entry: Entry, journal: readonly Entry[], zone: Zone) {
       usualAmountRisked: money(usualRisk(entry, journal)),
     },
     scaling: timelineOf(trade.legs, result.opened),
-    habits: habitsOf(entry, journal).map((habit) => HABIT_WORDING[habit]),
+    habits: getHabits(entry, journal).map((habit) => HABIT_WORDING[habit]),
     earlierRecord: {
       sameStrategy: earlierRecord(entry, journal, 'strategy'),
       sameTicker: earlierRecord(entry, journal, 'ticker'),

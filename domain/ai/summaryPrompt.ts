@@ -1,5 +1,5 @@
 import { breakdownBy } from '../insights/breakdowns';
-import { habitCosts, MIN_SAMPLE } from '../insights/habits';
+import { calculateHabitCosts, MIN_SAMPLE } from '../insights/habits';
 import { averageR, equityCurve, overviewOf } from '../insights/overview';
 import type { Review } from '../sync/contract';
 import type { DayRange } from '../time/periods';
@@ -55,7 +55,7 @@ function periodFacts({ period, range, zone, entries, previous, journal, weakness
       strategy: group.key,
       ...recordOf(group.entries),
     })),
-    habits: habitCosts(entries, journal)
+    habits: calculateHabitCosts(entries, journal)
       .filter((cost) => cost.entries.length > 0)
       .sort((a, b) => Number(a.netPnl - b.netPnl))
       .map(({ habit, entries: { length }, netPnl, comparison }) => ({

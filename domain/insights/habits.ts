@@ -2,6 +2,7 @@ import { groupBy } from '../groupBy';
 import { oncePer } from '../memo';
 import { sum, toUnits, type Amount } from '../money/decimal';
 import { storyOf, type StoryFill } from '../options/story';
+import { createPace } from '../pace';
 import { firstIndexWhere } from '../search';
 import { MINUTE_MS, type Instant } from '../time/zone';
 import type { Entry } from '../trades/entry';
@@ -47,27 +48,41 @@ export type Habit = keyof typeof RULES;
 
 const HABITS = Object.keys(RULES) as Habit[];
 
+const getHabitMatcher = oncePer((journal: readonly Entry[]) =>
+  oncePer((entry: Entry) => HABITS.filter((habit) => RULES[habit](entry, journal))),
+);
+
 /** One trade's habits. `journal` holds the trades around it, in any order. */
-export function habitsOf(entry: Entry, journal: readonly Entry[]): Habit[] {
-  return HABITS.filter((habit) => RULES[habit](entry, journal));
+export function getHabits(entry: Entry, journal: readonly Entry[]): readonly Habit[] {
+  return getHabitMatcher(journal)(entry);
 }
 
-/** What each habit came to over the closed trades among `entries`. */
-export function habitCosts<E extends Entry>(
+/** Each habit's trades and net P&L, over the closed trades in `entries`. */
+export function calculateHabitCosts<E extends Entry>(
   entries: readonly E[],
   journal: readonly Entry[],
 ): HabitCost<E>[] {
   const closed = entries.filter(({ result }) => result.closed);
   const total = sum(closed.map(({ result }) => result.pnl));
+  const matchHabits = getHabitMatcher(journal);
   return HABITS.map((habit) => {
-    const matching = closed.filter((entry) => RULES[habit](entry, journal));
-    const others = closed.length - matching.length;
+    const matching = closed.filter((entry) => matchHabits(entry).includes(habit));
+    const otherCount = closed.length - matching.length;
     const netPnl = sum(matching.map(({ result }) => result.pnl));
     const average = averageAmount(netPnl, matching.length) ?? 0n;
-    const othersAverage = averageAmount(total - netPnl, others) ?? 0n;
-    const isEnough = Math.min(matching.length, others) >= MIN_SAMPLE;
-    return { habit, entries: matching, netPnl, comparison: isEnough ? { average, othersAverage } : null };
+    const othersAverage = averageAmount(total - netPnl, otherCount) ?? 0n;
+    const hasMinSample = Math.min(matching.length, otherCount) >= MIN_SAMPLE;
+    return { habit, entries: matching, netPnl, comparison: hasMinSample ? { average, othersAverage } : null };
   });
+}
+
+/** Evaluates the rules in time slices first, so that thousands of `entries` don't block the UI. */
+export async function calculateHabitCostsAsync(
+  entries: readonly Entry[],
+  journal: readonly Entry[],
+): Promise<HabitCost[]> {
+  await createPace().each(entries, getHabitMatcher(journal));
+  return calculateHabitCosts(entries, journal);
 }
 
 /** The median risk of the trades before this one. Null when too few of them have a known risk. */

@@ -1,6 +1,7 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { applyFilter } from '@domain/insights/filter';
-import { overviewOf } from '@domain/insights/overview';
+import { overviewOf, type Overview } from '@domain/insights/overview';
 import { openPositions } from '@domain/options/openPositions';
 import { withinDays, type DayRange } from '@domain/time/periods';
 import type { Day } from '@domain/time/zone';
@@ -9,10 +10,29 @@ import { useClockStore } from '@/stores/clockStore';
 import { useFilterStore } from '@/stores/filterStore';
 import { useSession } from './useSession';
 
-/** Follows something in the local copy. `read` must give the same value until that changes. */
+/**
+ * Subscribes to a value in the local copy. `read` must return the same reference until the value changes.
+ * A screen without focus updates when it regains it, so that a save renders only the visible screen.
+ */
 export function useStored<T>(read: (journal: Journal) => T): T {
   const { journal } = useSession();
-  return useSyncExternalStore(journal.subscribe, () => read(journal));
+  const navigation = use(NavigationContext);
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      const unsubscribe = journal.subscribe(() => {
+        if (!navigation || navigation.isFocused()) onChange();
+      });
+      return () => {
+        removeFocusListener?.();
+        unsubscribe();
+      };
+    },
+    [journal, navigation],
+  );
+
+  return useSyncExternalStore(subscribe, () => read(journal));
 }
 
 export function useJournal<T>(select: (snapshot: JournalSnapshot) => T): T {
@@ -34,12 +54,19 @@ export function useFilteredEntries(): readonly JournalEntry[] {
   return useMemo(() => applyFilter(entries, filter), [entries, filter]);
 }
 
-export function usePeriod({ from, to }: DayRange) {
-  const all = useEntries();
+export interface PeriodData {
+  range: DayRange;
+  entries: readonly JournalEntry[];
+  overview: Overview<JournalEntry>;
+}
+
+export function usePeriod({ from, to }: DayRange): PeriodData {
+  const allEntries = useEntries();
   return useMemo(() => {
-    const entries = withinDays(all, { from, to });
-    return { entries, overview: overviewOf(entries) };
-  }, [all, from, to]);
+    const range = { from, to };
+    const entries = withinDays(allEntries, range);
+    return { range, entries, overview: overviewOf(entries) };
+  }, [allEntries, from, to]);
 }
 
 export function useOpenPositions() {

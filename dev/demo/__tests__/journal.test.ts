@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { habitCosts } from '@domain/insights/habits';
+import { calculateHabitCosts } from '@domain/insights/habits';
 import { overviewOf } from '@domain/insights/overview';
 import { openPositions } from '@domain/options/openPositions';
 import { dateToDay, weekdayOf } from '@domain/time/days';
@@ -49,7 +49,7 @@ describe.each([MIDWEEK, LOCAL_WEEK_START, HOLIDAY_MONDAY, ...randomDates])(
     });
 
     test('shows each habit in at least five trades', () => {
-      const rareHabits = habitCosts(entries, entries).filter((cost) => cost.entries.length < 5);
+      const rareHabits = calculateHabitCosts(entries, entries).filter((cost) => cost.entries.length < 5);
       expect(rareHabits.map(({ habit }) => habit)).toEqual([]);
     });
   },

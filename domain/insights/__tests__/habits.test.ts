@@ -1,13 +1,13 @@
 import { close, createCondorLegs, createJournal, leg, open, trade } from '../../../test/support/trades';
 import { amountText } from '../../money/decimal';
-import { habitCosts, habitsOf } from '../habits';
+import { calculateHabitCosts, getHabits } from '../habits';
 
 const atTime = (time, fields = {}) => ({ executedAt: `2026-03-10T${time}Z`, ...fields });
 const DATE_ONLY = { tradeDate: '2026-03-10' };
 
 function hasHabit(habit, subject, otherTrades = []) {
   const journal = createJournal([subject, ...otherTrades]);
-  return habitsOf(
+  return getHabits(
     journal.find((entry) => entry.trade === subject),
     journal,
   ).includes(habit);
@@ -195,7 +195,7 @@ describe("a habit's cost", () => {
       ...createTrades(otherCount, 52, '48'),
       openTrade,
     ]);
-    return habitCosts(journal, journal).find(({ habit }) => habit === 'noRiskLimit');
+    return calculateHabitCosts(journal, journal).find(({ habit }) => habit === 'noRiskLimit');
   }
 
   test('counts and totals its closed trades', () => {

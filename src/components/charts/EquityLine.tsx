@@ -20,7 +20,7 @@ interface EquityLineProps {
   showsRange?: boolean;
 }
 
-const MAX_POINTS = 120;
+const MAX_POINTS = 80;
 const TOP_PADDING = 10;
 
 /** Cumulative P&L from zero, a point per closed trade. Draws nothing without one. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { breakdownBy, type Dimension } from '@domain/insights/breakdowns';
-import { habitCosts } from '@domain/insights/habits';
+import { calculateHabitCosts } from '@domain/insights/habits';
 import type { DayRange } from '@domain/time/periods';
 import { Column, JournalGate, Screen, Text } from '@/components/common';
 import { Totals } from '@/components/journal/JournalHeader';
@@ -28,7 +28,7 @@ export function GroupTrades({ by, group, ...range }: GroupTradesProps) {
   const found = useMemo(
     () =>
       by === 'habit'
-        ? habitCosts(entries, journal).find(({ habit }) => groupParam(habit) === group)
+        ? calculateHabitCosts(entries, journal).find(({ habit }) => groupParam(habit) === group)
         : breakdownBy(by, entries, zone)
             .map((row) => ({ ...row, by }))
             .find(({ key }) => groupParam(key) === group),

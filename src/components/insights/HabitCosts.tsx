@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { habitCosts, MIN_SAMPLE } from '@domain/insights/habits';
+import { MIN_SAMPLE } from '@domain/insights/habits';
 import type { DayRange } from '@domain/time/periods';
 import type { Entry } from '@domain/trades/entry';
-import { Card, ListRow, Pnl, Section } from '@/components/common';
-import { useEntries } from '@/hooks/useJournal';
+import { Card, ListRow, Loading, Pnl, Section } from '@/components/common';
+import { useHabitCosts } from '@/hooks/useHabitCosts';
 import { useMoney } from '@/hooks/useMoney';
 import { dotted } from '@/lib/lists';
 import { openGroup } from '@/lib/navigation';
@@ -13,15 +12,18 @@ import { openGroup } from '@/lib/navigation';
 export function HabitCosts({ range, entries }: { range: DayRange; entries: readonly Entry[] }) {
   const { t } = useTranslation();
   const { pnl } = useMoney();
-  const journal = useEntries();
-  const costs = useMemo(() => habitCosts(entries, journal), [entries, journal]);
-  const seen = costs.filter((cost) => cost.entries.length > 0).sort((a, b) => Number(a.netPnl - b.netPnl));
-  const unseen = costs.filter((cost) => cost.entries.length === 0);
+  const costs = useHabitCosts(entries);
+  if (!costs) return <Loading />;
+
+  const presentCosts = costs
+    .filter((cost) => cost.entries.length > 0)
+    .sort((a, b) => Number(a.netPnl - b.netPnl));
+  const absentCosts = costs.filter((cost) => cost.entries.length === 0);
 
   return (
     <Section title={t('insights.habits')} note={t('insights.habitsNote', { least: MIN_SAMPLE })}>
       <Card isList>
-        {seen.map(({ habit, entries: { length: count }, netPnl, comparison }) => (
+        {presentCosts.map(({ habit, entries: { length: count }, netPnl, comparison }) => (
           <ListRow
             key={habit}
             hasLongCaption
@@ -39,12 +41,12 @@ export function HabitCosts({ range, entries }: { range: DayRange; entries: reado
             onPress={() => openGroup(range, 'habit', habit)}
           />
         ))}
-        {unseen.length > 0 && (
+        {absentCosts.length > 0 && (
           <ListRow
             icon="check_circle"
             tone="gain"
             title={t('insights.unseen')}
-            caption={dotted(...unseen.map(({ habit }) => t(`habits.${habit}.name`)))}
+            caption={dotted(...absentCosts.map(({ habit }) => t(`habits.${habit}.name`)))}
           />
         )}
       </Card>

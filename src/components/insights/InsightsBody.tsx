@@ -1,20 +1,19 @@
-import { useState } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DIMENSIONS, type Dimension } from '@domain/insights/breakdowns';
 import type { DayRange } from '@domain/time/periods';
 import { PnlCard } from '@/components/charts/PnlCard';
-import { Chip, Chips, Section, Stat, Stats } from '@/components/common';
+import { Stat, Stats } from '@/components/common';
 import { EmptyPeriod } from '@/components/reviews/EmptyPeriod';
 import { usePeriod } from '@/hooks/useJournal';
 import { formatFixed, formatPercent } from '@/lib/numbers';
-import { Breakdown } from './Breakdown';
-import { HabitCosts } from './HabitCosts';
-import { Statistics } from './Statistics';
+import { InsightsDetails } from './InsightsDetails';
 
 export function InsightsBody({ range }: { range: DayRange }) {
   const { t } = useTranslation();
-  const { entries, overview } = usePeriod(range);
-  const [dimension, setDimension] = useState<Dimension>('strategy');
+  const period = usePeriod(range);
+  // The details take longer to calculate, so the curve is painted first.
+  const deferredPeriod = useDeferredValue(period, null);
+  const { entries, overview } = period;
   if (overview.count === 0) return <EmptyPeriod />;
 
   return (
@@ -33,21 +32,7 @@ export function InsightsBody({ range }: { range: DayRange }) {
           <Stat label={t('common.winRate')} value={formatPercent(overview.winRate)} />
         </Stats>
       </PnlCard>
-      <Statistics entries={entries} overview={overview} />
-      <HabitCosts range={range} entries={entries} />
-      <Section title={t('insights.breakdown')}>
-        <Chips>
-          {DIMENSIONS.map((each) => (
-            <Chip
-              key={each}
-              label={t(`insights.by.${each}`)}
-              isChosen={each === dimension}
-              onPress={() => setDimension(each)}
-            />
-          ))}
-        </Chips>
-        <Breakdown dimension={dimension} range={range} entries={entries} />
-      </Section>
+      {deferredPeriod && <InsightsDetails {...deferredPeriod} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { habitsOf } from '@domain/insights/habits';
+import { getHabits } from '@domain/insights/habits';
 import type { Entry } from '@domain/trades/entry';
 import { Card, ListRow, Section } from '@/components/common';
 import { useJournal } from '@/hooks/useJournal';
@@ -7,7 +7,7 @@ import { useJournal } from '@/hooks/useJournal';
 export function TradeHabits({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
   const journal = useJournal(({ status, entries }) => (status === 'ready' ? entries : null));
-  const habits = journal ? habitsOf(entry, journal) : [];
+  const habits = journal ? getHabits(entry, journal) : [];
   if (habits.length === 0) return null;
   return (
     <Section title={t('detail.habits')}>
