@@ -46,3 +46,13 @@ export function netPnlOf({ added, extended }: ImportPlan): Amount {
   const pnlOf = (trade: Trade) => evaluateTrade(trade).pnl;
   return sum(added.map(pnlOf)) + sum(extended.map(({ before, after }) => pnlOf(after) - pnlOf(before)));
 }
+
+/** The part of `netPnlOf` from trades that stay open, which period metrics leave out. */
+export function getOpenTradesPnl(plan: ImportPlan): Amount {
+  const isOpen = (trade: Trade) => evaluateTrade(trade).status === 'open';
+  return netPnlOf({
+    ...plan,
+    added: plan.added.filter(isOpen),
+    extended: plan.extended.filter(({ after }) => isOpen(after)),
+  });
+}

@@ -15,7 +15,7 @@ import { amountText, unitsText } from '../../money/decimal';
 import { namedZone } from '../../time/zone';
 import { runLeg } from '../../trades/leg';
 import { mergeTrades, splitTrade } from '../../trades/regroup';
-import { netPnlOf } from '../plan';
+import { getOpenTradesPnl, netPnlOf } from '../plan';
 
 const BUY = '2026-03-02,09:31:27,F,Buy,100,10,';
 const SELL = '2026-03-03,10:00:00,F,Sell,100,11,';
@@ -57,6 +57,11 @@ test('the net P&L of a plan excludes what an extended trade had already realized
   const journal = await createJournalFrom(buildSheet(BUY, '2026-03-03,10:00,F,Sell,50,11,'));
   const plan = await journal.importText(buildSheet('2026-03-04,10:00,F,Sell,50,13,'));
   expect(amountText(netPnlOf(plan))).toBe('150');
+});
+
+test('the P&L of trades that stay open is reported separately', async () => {
+  const plan = await getPlan(buildSheet(BUY, SELL, '2026-03-04,,GE,Buy,10,5,', '2026-03-05,,GE,Sell,4,8,'));
+  expect(amountText(getOpenTradesPnl(plan))).toBe('12');
 });
 
 test('an edited trade is not imported again and keeps its seconds', async () => {

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countRows, netPnlOf, type ImportPlan } from '@domain/import/plan';
+import { countRows, getOpenTradesPnl, netPnlOf, type ImportPlan } from '@domain/import/plan';
 import { isMalformed } from '@domain/import/problems';
 import { Button, Card, Column, ListRow, Notice, Pnl, Stat, Stats, Text, Toggle } from '@/components/common';
 import type { ImportRequest } from '@/hooks/useImport';
+import { useMoney } from '@/hooks/useMoney';
 import { formatFixed } from '@/lib/numbers';
 
 export interface PreviewSummaryProps {
@@ -19,7 +20,8 @@ const ZONES = ['newYork', 'deviceZone'] as const;
 
 export function PreviewSummary({ request, plan, onChangeZone, onClearAnswers }: PreviewSummaryProps) {
   const { t } = useTranslation();
-  const { netPnl, rowCount, warningCounts } = useMemo(() => getTotals(plan), [plan]);
+  const { netPnl, openTradesPnl, rowCount, warningCounts } = useMemo(() => getTotals(plan), [plan]);
+  const money = useMoney();
   const source = t(`transfer.import.source.${plan.source}`);
 
   return (
@@ -33,6 +35,11 @@ export function PreviewSummary({ request, plan, onChangeZone, onClearAnswers }: 
         <Column>
           <Text variant="overline">{t('transfer.import.preview.netPnl')}</Text>
           <Pnl variant="display" amount={netPnl} />
+          {openTradesPnl !== 0n && (
+            <Text variant="caption">
+              {t('transfer.import.preview.openPnl', { amount: money.pnl(openTradesPnl) })}
+            </Text>
+          )}
         </Column>
         <Stats>
           {TRADE_GROUPS.map((group) => (
@@ -78,6 +85,7 @@ function getTotals(plan: ImportPlan) {
   const changedTrades = [...plan.added, ...plan.extended.map(({ after }) => after)];
   return {
     netPnl: netPnlOf(plan),
+    openTradesPnl: getOpenTradesPnl(plan),
     rowCount: countRows(plan),
     warningCounts: {
       malformed: plan.skipped.filter(isMalformed).length,

@@ -5,7 +5,7 @@ import { unitsText } from '@domain/money/decimal';
 import { runLeg } from '@domain/trades/leg';
 import { splitTrade } from '@domain/trades/regroup';
 import { evaluateTrade } from '@domain/trades/result';
-import type { Trade } from '@domain/trades/schema';
+import type { Leg, Trade } from '@domain/trades/schema';
 import { Card, ChoiceRow, Placeholder, Scroll, Section } from '@/components/common';
 import { useTradeWords } from '@/hooks/useTradeWords';
 import { formatDay, formatMoment } from '@/lib/dates';
@@ -27,6 +27,13 @@ export function SplitForm({ trade }: { trade: Trade }) {
     );
   }
 
+  function describeDates(leg: Leg): string {
+    return dotted(
+      t('transfer.regroup.opened', { date: formatMoment(evaluateTrade({ legs: [leg] }).opened) }),
+      leg.expiry && t('transfer.regroup.expiry', { date: formatDay(leg.expiry) }),
+    );
+  }
+
   return (
     <>
       <Scroll>
@@ -36,13 +43,8 @@ export function SplitForm({ trade }: { trade: Trade }) {
               <ChoiceRow
                 key={leg.id}
                 role="checkbox"
-                title={dotted(
-                  words.order(leg, unitsText(runLeg(leg).peak)),
-                  leg.expiry && formatDay(leg.expiry),
-                )}
-                caption={t('transfer.regroup.opened', {
-                  date: formatMoment(evaluateTrade({ legs: [leg] }).opened),
-                })}
+                title={words.order(leg, unitsText(runLeg(leg).peak))}
+                caption={describeDates(leg)}
                 isChosen={selectedIds.includes(leg.id)}
                 onPress={() => setSelectedIds(toggled(selectedIds, leg.id))}
               />
