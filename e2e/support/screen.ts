@@ -20,7 +20,7 @@ export function getSheet(page: Page, title: string): Locator {
 }
 
 /** Matches only text on the current screen: the navigator keeps earlier screens mounted and aria-hidden. */
-export function getText(page: Page, text: Name): Locator {
+function getText(page: Page, text: Name): Locator {
   return page.getByText(text).and(page.locator(':not([aria-hidden=true] *)'));
 }
 

@@ -12,5 +12,6 @@ export function useBackButton(onBack: (() => void) | null): void {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => onPress());
     return () => subscription.remove();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
   }, []);
 }
