@@ -4,6 +4,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { startDevApi } from './api/start';
 import { spawnExpo } from './expo';
+import { prebuildBundle } from './prebuildBundle';
 import { seedDemoAccount } from './seedDemoAccount';
 import { TEST_LOGINS } from './testLogins';
 
@@ -22,20 +23,29 @@ async function runDevServers(): Promise<void> {
 
   try {
     await seedDemoAccount(api);
-    console.log(`
-Tickquill
-  App          ${isForPhone ? 'scan the QR code below' : APP_URL}
-  API          ${apiUrl}
-  Test logins  ${TEST_LOGINS.demo} (six months of trades), ${TEST_LOGINS.empty} (no trades)
-  No mail is sent: sign-in codes are printed here.
-`);
     const bundler = isForPhone ? startPhoneBundler(apiUrl) : startBrowserBundler(apiUrl);
     for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => bundler.kill(signal));
+    if (isForPhone) {
+      printAddresses('scan the QR code below', apiUrl);
+    } else {
+      console.log('Building the app. The first build takes a minute or two.');
+      prebuildBundle(APP_URL).then(() => printAddresses(APP_URL, apiUrl), console.error);
+    }
     const [exitCode] = await once(bundler, 'exit');
     process.exitCode = exitCode ?? 0;
   } finally {
     await api.close();
   }
+}
+
+function printAddresses(appAddress: string, apiUrl: string): void {
+  console.log(`
+Tickquill is ready
+  App          ${appAddress}
+  API          ${apiUrl}
+  Test logins  ${TEST_LOGINS.demo} (six months of trades), ${TEST_LOGINS.empty} (no trades)
+  No mail is sent: sign-in codes are printed here.
+`);
 }
 
 function startBrowserBundler(apiUrl: string): ChildProcess {

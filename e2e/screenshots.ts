@@ -1,4 +1,6 @@
 import { chromium, type Page } from '@playwright/test';
+import { format } from 'date-fns/format';
+import { nextFriday } from 'date-fns/nextFriday';
 import { THEME_NAMES } from '@domain/settings';
 import { seedDemoAccount } from '../dev/seedDemoAccount';
 import { item, newUser } from '../test/support/serverClient';
@@ -7,8 +9,6 @@ import { getButton, launchApp, openTab, selectRadio, tapButton } from './support
 import { startServers } from './support/servers';
 import { fillOptionTrade } from './support/tradeForm';
 import { exportWebBundle } from './support/webBundle';
-import { format } from 'date-fns/format';
-import { nextFriday } from 'date-fns/nextFriday';
 
 const RENDER_DELAY_MS = 800;
 

@@ -3,6 +3,7 @@ export const TRADER_COLORS = {
   card: '#1e1b27',
   field: '#2a2635',
   fieldOutline: '#2a2635',
+  focusOutline: '#c3b2ff',
   outline: '#3d384a',
   cardOutline: '#2c2838',
   text: '#ece8f4',
@@ -22,6 +23,8 @@ export const ADVENTURER_COLORS: Colors = {
   card: '#f7eed7',
   field: '#e4d3ab',
   fieldOutline: '#b99f6c',
+  // Not `primary`, which is too close to the `loss` outline of an invalid field.
+  focusOutline: '#33230f',
   outline: '#b99f6c',
   cardOutline: '#b99f6c',
   text: '#33230f',

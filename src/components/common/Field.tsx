@@ -121,7 +121,7 @@ const useStyles = themedStyles(({ colors, radius, type }) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  focused: { borderColor: colors.primary },
+  focused: { borderColor: colors.focusOutline },
   invalid: { borderColor: colors.loss },
   input: {
     ...type.strong,
