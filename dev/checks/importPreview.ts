@@ -1,5 +1,6 @@
 import { openAsBlob } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { createInstance } from 'i18next';
 import { z } from 'zod';
 import { planImport } from '@domain/import/planImport';
 import { MATCHABLE_FIELDS, REQUIRED_FIELDS, type Question } from '@domain/import/problems';
@@ -7,7 +8,17 @@ import { namedZone } from '@domain/time/zone';
 import { derivedFields } from '@domain/trades/result';
 import { tradeSchema } from '@domain/trades/schema';
 import { refusalText, skipText } from '@/components/import/wording';
-import { i18n } from '@/locales';
+import { en } from '@/locales/en';
+import { inTermsOf } from '@/locales/terms';
+
+// The app's instance imports native modules, which Node cannot load.
+const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: inTermsOf('trader', en) } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 const FLAGS = {
   dateOrder: '--dateOrder monthFirst|dayFirst',
