@@ -39,7 +39,7 @@ export function useImport() {
       return { outcome, entries };
     },
     onError(error, request) {
-      if (activeRequest.current === request) crashes.report(error, 'render');
+      if (activeRequest.current === request) crashes.report(error, 'import');
     },
   });
 

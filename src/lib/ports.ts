@@ -14,7 +14,7 @@ export interface TokenVault {
 }
 
 export interface CrashReporter {
-  report(error: unknown, during: 'sync' | 'storage' | 'render'): void;
+  report(error: unknown, context: 'sync' | 'storage' | 'render' | 'import'): void;
 }
 
 export interface PickedFile {

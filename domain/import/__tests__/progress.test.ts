@@ -23,8 +23,8 @@ test('a long import lets timers run before it finishes', async () => {
 });
 
 test('an error thrown by onProgress cancels the import', async () => {
-  function cancel() {
+  function cancelImport() {
     throw new Error('Cancelled');
   }
-  await expect(getOutcome(TEXT, { onProgress: cancel })).rejects.toThrow('Cancelled');
+  await expect(getOutcome(TEXT, { onProgress: cancelImport })).rejects.toThrow('Cancelled');
 });

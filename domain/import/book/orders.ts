@@ -105,10 +105,10 @@ function isCalendar(a: Fills, b: Fills): boolean {
 }
 
 function isBuyWrite(shares: Fills, calls: Fills): boolean {
-  const termsOf = ([{ side, contract }]: Fills) => `${side} ${contract.kind}`;
+  const getMatchKey = ([{ side, contract }]: Fills) => `${side} ${contract.kind}`;
   return (
-    termsOf(shares) === 'buy stock' &&
-    termsOf(calls) === 'sell call' &&
+    getMatchKey(shares) === 'buy stock' &&
+    getMatchKey(calls) === 'sell call' &&
     quantityLeft(shares) === sharesIn(quantityLeft(calls), calls[0].contract)
   );
 }

@@ -38,14 +38,14 @@ export function linkRows(statement: Statement): void {
 function dropCancelled(fills: Fill[], drop: Drop): void {
   const cancellations = fills.filter((fill) => fill.isCancellation);
   if (cancellations.length === 0) return;
-  const termsOf = ({ contract, quantity }: Fill) => `${getContractKey(contract)} ${quantity}`;
+  const getMatchKey = ({ contract, quantity }: Fill) => `${getContractKey(contract)} ${quantity}`;
   const originals = groupBy(
     fills.filter((fill) => !fill.isCancellation),
-    termsOf,
+    getMatchKey,
   );
 
   for (const cancellation of cancellations) {
-    const original = takeNearest(originals.get(termsOf(cancellation)), cancellation, (fill) =>
+    const original = takeNearest(originals.get(getMatchKey(cancellation)), cancellation, (fill) =>
       isSamePrice(fill.priceText, cancellation.priceText),
     );
     drop(cancellation, 'cancelled');
@@ -128,11 +128,11 @@ function takeNearest(
   to: { seconds: number; line?: number },
   fits: (fill: Fill) => boolean,
 ): Fill | undefined {
-  const time = (fill: Fill) => Math.abs(fill.seconds - to.seconds);
+  const getGapSeconds = (fill: Fill) => Math.abs(fill.seconds - to.seconds);
   const lines = (fill: Fill) => Math.abs(fill.line - (to.line ?? fill.line));
   const [nearest] = (fills ?? [])
-    .filter((fill) => time(fill) <= SAME_EVENT_SECONDS && fits(fill))
-    .sort((a, b) => time(a) - time(b) || lines(a) - lines(b));
+    .filter((fill) => getGapSeconds(fill) <= SAME_EVENT_SECONDS && fits(fill))
+    .sort((a, b) => getGapSeconds(a) - getGapSeconds(b) || lines(a) - lines(b));
   if (nearest) fills?.splice(fills.indexOf(nearest), 1);
   return nearest;
 }

@@ -2,7 +2,7 @@ import { close, createCondorLegs, createJournal, leg, open, trade } from '../../
 import { amountText } from '../../money/decimal';
 import { calculateHabitCosts, getHabits } from '../habits';
 
-const atTime = (time, fields = {}) => ({ executedAt: `2026-03-10T${time}Z`, ...fields });
+const createTimeFields = (time, fields = {}) => ({ executedAt: `2026-03-10T${time}Z`, ...fields });
 const DATE_ONLY = { tradeDate: '2026-03-10' };
 
 function hasHabit(habit, subject, otherTrades = []) {
@@ -48,7 +48,11 @@ describe('added to a losing position', () => {
     ['15:00:59', false],
     ['15:01:00', true],
   ])('a fill at 15:00:00 and a cheaper one at %s: %s', (time, expected) => {
-    const stock = leg('buy stock', open(100, 50, atTime('15:00:00')), open(100, 49.9, atTime(time)));
+    const stock = leg(
+      'buy stock',
+      open(100, 50, createTimeFields('15:00:00')),
+      open(100, 49.9, createTimeFields(time)),
+    );
     expect(hasHabit('addedToLoser', trade([stock]))).toBe(expected);
   });
 
@@ -59,8 +63,8 @@ describe('added to a losing position', () => {
     'a %s credit spread whose added legs fill seconds apart is judged as a whole',
     (_, longPrice, shortPrice, expected) => {
       const legs = [
-        leg('buy put 95', open(1, 1), open(1, longPrice, atTime('15:00:00'))),
-        leg('sell put 100', open(1, 2), open(1, shortPrice, atTime('15:00:02'))),
+        leg('buy put 95', open(1, 1), open(1, longPrice, createTimeFields('15:00:00'))),
+        leg('sell put 100', open(1, 2), open(1, shortPrice, createTimeFields('15:00:02'))),
       ];
       expect(hasHabit('addedToLoser', trade(legs))).toBe(expected);
     },
@@ -75,9 +79,9 @@ describe('added to a losing position', () => {
 
 describe('re-entered within 30 minutes of a loss', () => {
   const createClosedTrade = (exitPrice, fields) =>
-    trade([leg('buy stock', open(100, 50), close(100, exitPrice, atTime('15:00:00', fields)))]);
+    trade([leg('buy stock', open(100, 50), close(100, exitPrice, createTimeFields('15:00:00', fields)))]);
   const createNextTrade = (time, fields) =>
-    trade([leg('buy stock', open(1, 10, atTime(time, fields)))], { ticker: 'TSLA' });
+    trade([leg('buy stock', open(1, 10, createTimeFields(time, fields)))], { ticker: 'TSLA' });
 
   test.each([
     ['14:59:59', false],
@@ -99,7 +103,7 @@ describe('re-entered within 30 minutes of a loss', () => {
 
   test('a trade logged afterwards, with entry and exit left at the time of saving, does not count', () => {
     const loggedLater = trade([
-      leg('buy stock', open(1, 10, atTime('15:02:00')), close(1, 9, atTime('15:02:00'))),
+      leg('buy stock', open(1, 10, createTimeFields('15:02:00')), close(1, 9, createTimeFields('15:02:00'))),
     ]);
     expect(hasHabit('quickReentry', loggedLater, [createClosedTrade(45)])).toBe(false);
   });
@@ -112,7 +116,7 @@ describe('risked over twice the usual amount', () => {
       trade([leg('buy stock', open(risk, 50), close(risk, 51, exitFields))], { plannedStop: '49' }),
     );
   const createSubject = (risk) =>
-    trade([leg('buy stock', open(risk, 50, atTime('15:00:00')))], { plannedStop: '49' });
+    trade([leg('buy stock', open(risk, 50, createTimeFields('15:00:00')))], { plannedStop: '49' });
 
   test.each([
     [200, [10, 90, 100, 110, 5000], false],
@@ -129,14 +133,18 @@ describe('risked over twice the usual amount', () => {
 
   test('trades closed after the entry set no usual amount', () => {
     expect(
-      hasHabit('oversized', createSubject(1000), createHistory(Array(5).fill(100), atTime('16:00:00'))),
+      hasHabit(
+        'oversized',
+        createSubject(1000),
+        createHistory(Array(5).fill(100), createTimeFields('16:00:00')),
+      ),
     ).toBe(false);
   });
 
   test('only the last 30 trades set the usual amount', () => {
     const history = [
       ...createHistory(Array(40).fill(10)),
-      ...createHistory(Array(30).fill(100), atTime('14:00:00')),
+      ...createHistory(Array(30).fill(100), createTimeFields('14:00:00')),
     ];
     expect(hasHabit('oversized', createSubject(150), history)).toBe(false);
   });

@@ -110,7 +110,7 @@ describe('the trade form saves', () => {
 });
 
 describe('the trade form reports', () => {
-  const atTime = (executedAt) => ({ moment: { executedAt } });
+  const createTimeFields = (executedAt) => ({ moment: { executedAt } });
   const createCallValues = (fields) => createOptionValues('long_call', ['100'], ['1'], fields);
 
   test('every required field of a blank form', () => {
@@ -129,9 +129,13 @@ describe('the trade form reports', () => {
     [
       'closeBeforeOpen',
       'rounds.1.moment',
-      createStockValues('1', '1', '1', atTime('2026-05-01T12:00:00.000Z')),
+      createStockValues('1', '1', '1', createTimeFields('2026-05-01T12:00:00.000Z')),
     ],
-    ['inFuture', 'rounds.1.moment', createStockValues('1', '1', '1', atTime('2026-06-02T12:00:00.000Z'))],
+    [
+      'inFuture',
+      'rounds.1.moment',
+      createStockValues('1', '1', '1', createTimeFields('2026-06-02T12:00:00.000Z')),
+    ],
     ['ambiguous', 'rounds.0.quantity', createStockValues('1,5', '50', '55')],
     ['notANumber', 'plannedStop', { ...createCallValues(), plannedStop: 'tight' }],
     ['contractsNotWhole', 'rounds.0.quantity', createCallValues({ quantity: '1.5' })],
@@ -147,7 +151,7 @@ describe('the trade form reports', () => {
 
   test.each([
     ['expiry', { ...createCallValues(), expiry: '2206-06-19' }],
-    ['rounds.0.moment', createCallValues(atTime('1926-06-01T12:00:00.000Z'))],
+    ['rounds.0.moment', createCallValues(createTimeFields('1926-06-01T12:00:00.000Z'))],
   ])('a date that the server would refuse, at %s', (field, values) => {
     expect(submitForm(values).issues).toEqual([{ field, message: 'Use a date from 1970 to 2199' }]);
   });
