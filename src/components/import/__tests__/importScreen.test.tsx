@@ -22,7 +22,7 @@ test('a file that cannot be read is refused with advice', async () => {
 test('an exception in the importer is reported and shown as an app error', async () => {
   const { crashes } = await pickFile(async () => undefined);
   expect(screen.getByText(/Tickquill hit an error/)).toBeVisible();
-  expect(crashes.report).toHaveBeenCalledWith(expect.any(TypeError), 'render');
+  expect(crashes.report).toHaveBeenCalledWith(expect.any(TypeError), 'import');
 });
 
 test('Back returns from the preview to the first step', async () => {
