@@ -189,3 +189,27 @@ test('a confirmed delete removes the trade and keeps its XP', async ({ page }) =
   await expectText(page, 'No trades this week');
   await expectText(page, '· 20 / 200 XP');
 });
+
+test('a delete can be undone', async ({ page }) => {
+  await launchApp(page);
+  await logStockTrade(page);
+  await tapButton(page, 'Delete trade');
+  await tapButton(page, 'Delete');
+  await expectText(page, 'No trades this week');
+
+  await tapButton(page, 'Undo');
+
+  await expect(getTradeRows(page, 'AAPL')).toBeVisible();
+});
+
+test('deleting from a changed edit form returns to the Dashboard', async ({ page }) => {
+  await launchApp(page);
+  await logStockTrade(page);
+  await tapButton(page, 'Edit trade');
+  await fillFields(page, { 'Exit price': '60' });
+
+  await tapButton(page, 'Delete trade');
+  await tapButton(page, 'Delete');
+
+  await expectText(page, 'No trades this week');
+});

@@ -11,11 +11,6 @@ export default function NewTradeRoute() {
   const today = useToday();
   const [initial] = useState(() => (model ? valuesToRepeat(model.trade, today) : blankValues()));
   return (
-    <TradeEditor
-      isNew
-      initial={initial}
-      draftName="new"
-      onSaved={({ id }) => router.replace(`/trade/${id}`)}
-    />
+    <TradeEditor initial={initial} draftName="new" onSaved={({ id }) => router.replace(`/trade/${id}`)} />
   );
 }

@@ -48,7 +48,7 @@ export async function fillOptionTrade(page: Page, input: OptionInput): Promise<v
 /** Saves the form and waits for the trade's detail. */
 export async function saveTrade(page: Page): Promise<void> {
   await tapButton(page, 'Save');
-  await expect(getButton(page, /^Delete (trade|quest)$/)).toBeVisible();
+  await expect(getButton(page, /^Edit (trade|quest)$/)).toBeVisible();
 }
 
 export async function logStockTrade(page: Page, input?: StockInput): Promise<void> {

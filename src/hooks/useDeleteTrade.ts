@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { Trade } from '@domain/trades/schema';
-import { goBack } from '@/lib/navigation';
 import { confirm } from '@/stores/overlayStore';
 import { useCommit, useOfferUndo } from './useCommit';
 import { useErrorToast } from './useErrorText';
 
-/** Asks, deletes, leaves the trade's screen and offers to undo. */
-export function useDeleteTrade(): (trade: Trade) => Promise<void> {
+/** Confirms, deletes and offers Undo. `leaveScreen` runs first, so that no screen renders the deleted trade. */
+export function useDeleteTrade(leaveScreen: () => void | Promise<void>): (trade: Trade) => Promise<void> {
   const { t } = useTranslation();
   const commit = useCommit();
   const offerUndo = useOfferUndo();
-  const onError = useErrorToast();
+  const showError = useErrorToast();
 
   return async (trade) => {
     const { ticker } = trade;
@@ -21,9 +20,13 @@ export function useDeleteTrade(): (trade: Trade) => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await commit.mutateAsync({ remove: [trade] }).then(() => {
-      goBack();
+
+    await leaveScreen();
+    try {
+      await commit.mutateAsync({ remove: [trade] });
       offerUndo(t('detail.deleted', { ticker }), { save: [trade] });
-    }, onError);
+    } catch (error) {
+      showError(error);
+    }
   };
 }

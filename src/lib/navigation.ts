@@ -11,6 +11,11 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+export function returnToTabs(): void {
+  if (router.canDismiss()) router.dismissAll();
+  else router.replace('/');
+}
+
 export function logTrade(): void {
   router.navigate('/trade/new');
 }

@@ -5,6 +5,7 @@ import { AnalysisCard } from '@/components/analysis/AnalysisCard';
 import { PayoffCard } from '@/components/charts/PayoffCard';
 import { Button, IconButton, Row, Screen, Scroll, Section } from '@/components/common';
 import { useDeleteTrade } from '@/hooks/useDeleteTrade';
+import { goBack } from '@/lib/navigation';
 import type { JournalEntry } from '@/storage/types';
 import { LegResults } from './LegResults';
 import { Measures } from './Measures';
@@ -17,7 +18,7 @@ import { TradeNotices } from './TradeNotices';
 /** An open trade leads with what can be done to it, and a closed one with its critique. */
 export function TradeDetail({ entry }: { entry: JournalEntry }) {
   const { t } = useTranslation();
-  const deleteTrade = useDeleteTrade();
+  const deleteTrade = useDeleteTrade(goBack);
   const { trade, result } = entry;
   const actions = <TradeActions entry={entry} />;
   const payoff = (!result.closed || trade.instrument === 'option') && <PayoffCard legs={trade.legs} />;
