@@ -3,13 +3,13 @@ import { XP_AMOUNTS } from '@domain/progress/xp';
 import { Button, CardList, Column, JournalGate, Placeholder, Screen, Section } from '@/components/common';
 import { ProgressCards } from '@/components/progress/ProgressCards';
 import { XpRow } from '@/components/progress/XpRow';
-import { useJournal, useStored } from '@/hooks/useJournal';
+import { useJournal, useJournalValue } from '@/hooks/useJournal';
 import { formatLongDay } from '@/lib/dates';
 import { logTrade } from '@/lib/navigation';
 
 export default function ProgressRoute() {
   const { t } = useTranslation();
-  const events = useStored((journal) => journal.xpEvents());
+  const events = useJournalValue((journal) => journal.xpEvents());
   const zone = useJournal((snapshot) => snapshot.zone);
   return (
     <Screen title={t('tabs.progress')}>

@@ -8,7 +8,7 @@ import type { Day } from '@domain/time/zone';
 import { hasCode } from '@/services/apiError';
 import { useClockStore } from '@/stores/clockStore';
 import { queryKeys } from './queryKeys';
-import { useJournal, useStored } from './useJournal';
+import { useJournal, useJournalValue } from './useJournal';
 import { useCelebrate } from './useProgress';
 import { useSession } from './useSession';
 
@@ -31,7 +31,7 @@ export function useBalance(): number | null {
 export function useAnalyses(tradeId: string) {
   const session = useSession();
   const celebrate = useCelebrate();
-  const analyses = useStored((journal) => journal.analyses(tradeId));
+  const analyses = useJournalValue((journal) => journal.analyses(tradeId));
   const job = useAiJob({
     mutationKey: queryKeys.analysis(tradeId),
     cost: CREDIT_COSTS.analysis,

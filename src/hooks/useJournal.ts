@@ -14,7 +14,7 @@ import { useSession } from './useSession';
  * Subscribes to a value in the local copy. `read` must return the same reference until the value changes.
  * A screen without focus updates when it regains it, so that a save renders only the visible screen.
  */
-export function useStored<T>(read: (journal: Journal) => T): T {
+export function useJournalValue<T>(read: (journal: Journal) => T): T {
   const { journal } = useSession();
   const navigation = use(NavigationContext);
 
@@ -36,7 +36,7 @@ export function useStored<T>(read: (journal: Journal) => T): T {
 }
 
 export function useJournal<T>(select: (snapshot: JournalSnapshot) => T): T {
-  return useStored((journal) => select(journal.snapshot()));
+  return useJournalValue((journal) => select(journal.snapshot()));
 }
 
 export function useEntries(): readonly JournalEntry[] {
@@ -44,7 +44,7 @@ export function useEntries(): readonly JournalEntry[] {
 }
 
 export function useEntry(tradeId: string): JournalEntry | undefined {
-  return useStored((journal) => journal.entry(tradeId));
+  return useJournalValue((journal) => journal.entry(tradeId));
 }
 
 /** What matches the Journal's filter. */

@@ -22,7 +22,7 @@ interface ListRowProps {
   /** At the far right. A row that can be pressed gets a chevron here by default. */
   end?: ReactNode;
   /** What a screen reader says in place of the row's text. */
-  spoken?: string;
+  accessibilityLabel?: string;
   onPress?(): void;
 }
 
@@ -35,7 +35,7 @@ export function ListRow({
   mark,
   value,
   end,
-  spoken,
+  accessibilityLabel,
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
@@ -62,7 +62,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-label={spoken} onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );
@@ -93,7 +93,13 @@ const useStyles = themedStyles(() => ({
     minHeight: 56,
     paddingVertical: SPACE.sm,
   },
-  middle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  middle: {
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
   texts: { flexGrow: 1, flexShrink: 1 },
   textsWithCaption: { flexBasis: 120 },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: ROUND },

@@ -14,7 +14,7 @@ interface StatProps {
 export function Stat(props: StatProps & { isHalfWidth?: boolean }) {
   const { label, value, tone, note, isHalfWidth } = props;
   return (
-    <View {...spokenAsOne(props)} style={[styles.stat, isHalfWidth && styles.halfWidth]}>
+    <View {...getAccessibilityProps(props)} style={[styles.stat, isHalfWidth && styles.halfWidth]}>
       <Text variant="caption">{label}</Text>
       <Text variant="figure" tone={tone}>
         {value}
@@ -32,7 +32,7 @@ export function Stats({ children }: { children: ReactNode }) {
 export function Fact(props: StatProps) {
   const { label, value, tone, note } = props;
   return (
-    <View {...spokenAsOne(props)}>
+    <View {...getAccessibilityProps(props)}>
       <View style={styles.fact}>
         <Text style={styles.factLabel}>{label}</Text>
         <Text variant="amount" tone={tone}>
@@ -44,7 +44,7 @@ export function Fact(props: StatProps) {
   );
 }
 
-function spokenAsOne({ label, value, note }: StatProps) {
+function getAccessibilityProps({ label, value, note }: StatProps) {
   return {
     accessible: true,
     role: 'group',

@@ -26,7 +26,7 @@ export const TradeRow = memo(function TradeRow({ entry, detail }: TradeRowProps)
   const { trade, result, score } = entry;
   const flag = flagOf(entry);
   const caption = dotted(t(`trade.strategy.${trade.strategy}`), detail ?? t(`trade.status.${result.status}`));
-  const spoken = [
+  const labelParts = [
     trade.ticker,
     caption,
     money.pnl(result.pnl),
@@ -41,7 +41,7 @@ export const TradeRow = memo(function TradeRow({ entry, detail }: TradeRowProps)
       caption={caption}
       value={<Pnl amount={result.pnl} />}
       end={<ScoreBadge score={score} />}
-      spoken={[...spoken, ...(flag ? [t(`trade.flag.${flag}`)] : [])].join(', ')}
+      accessibilityLabel={[...labelParts, ...(flag ? [t(`trade.flag.${flag}`)] : [])].join(', ')}
       onPress={() => openTrade(trade.id)}
     />
   );
