@@ -10,6 +10,9 @@ export interface Recents {
   feePerContract: Units | null;
 }
 
+/** The number of closed trades that the Dashboard lists, and that the startup summary must therefore hold. */
+export const RECENT_TRADE_COUNT = 5;
+
 const LOOK_BACK = 300;
 
 export const recentsOf = oncePer((newestFirst: readonly Entry[]): Recents => {

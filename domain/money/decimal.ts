@@ -7,6 +7,8 @@ export type Amount = bigint;
 /** 1 as `Units`. Multiplying `Units` by it gives the same value as an `Amount`. */
 export const ONE: Units = 100_000_000n;
 
+export const CENT_UNITS: Units = ONE / 100n;
+
 const UNIT_DECIMALS = 8;
 const AMOUNT_DECIMALS = 16;
 const CENT: Amount = (ONE * ONE) / 100n;

@@ -1,4 +1,4 @@
-import { abs, allocate, min, ONE, type Units } from '../money/decimal';
+import { abs, allocate, CENT_UNITS, min, type Units } from '../money/decimal';
 
 /** One leg's part in an order. `shares` is contracts × multiplier. */
 export interface OrderPart {
@@ -6,14 +6,12 @@ export interface OrderPart {
   shares: Units;
 }
 
-const CENT: Units = ONE / 100n;
-
 /** Shares a fee total between legs by size, in whole cents. */
 export function allocateFees(total: Units, parts: readonly Pick<OrderPart, 'shares'>[]): Units[] {
   return allocate(
     total,
     parts.map(({ shares }) => shares),
-    CENT,
+    CENT_UNITS,
   );
 }
 
@@ -32,7 +30,7 @@ export function allocateNetPrice(paid: Units, parts: readonly OrderPart[]): Unit
     const prices = allocate(
       abs(paid),
       carriers.map(() => 1n),
-      CENT,
+      CENT_UNITS,
     );
     return parts.map((part) => prices[carriers.indexOf(part)] ?? 0n);
   }

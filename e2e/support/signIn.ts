@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import type { SentCode } from '../../dev/api/inbox';
+import { call } from '../../test/support/serverClient';
 import { fillFields, getField, tapButton, waitUntilSynced } from './screen';
 import type { Servers } from './servers';
 
@@ -12,8 +14,7 @@ export async function requestCode(page: Page, email: string): Promise<void> {
 export async function signIn(page: Page, servers: Servers, email: string): Promise<void> {
   await requestCode(page, email);
   await expect(getField(page, 'Code')).toBeVisible();
-  const response = await fetch(`${servers.api.url}/dev/inbox?${new URLSearchParams({ email })}`);
-  const { code } = await response.json();
-  await fillFields(page, { Code: code });
+  const { body } = await call<SentCode>(servers.api.url, `GET /dev/inbox?${new URLSearchParams({ email })}`);
+  await fillFields(page, { Code: body.code });
   await waitUntilSynced(page);
 }

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import type { SummaryReply } from '@domain/sync/contract';
-import { periodAround } from '@domain/time/periods';
+import { periodAround, REVIEW_PERIODS } from '@domain/time/periods';
 import { daySchema } from '@domain/time/schema';
 import { idempotencyKey, zoneSchema } from '../ai/input';
 import { runJob } from '../ai/runJob';
@@ -11,7 +11,7 @@ import { bodyReader, parseInput } from '../http/input';
 import type { Services } from '../services';
 import { summaryTask } from './task';
 
-const paramsSchema = z.object({ period: z.enum(['week', 'month']), start: daySchema });
+const paramsSchema = z.object({ period: z.enum(REVIEW_PERIODS), start: daySchema });
 const readBody = bodyReader(z.object({ timeZone: zoneSchema }));
 
 export function reviewRoutes(services: Services): Router {

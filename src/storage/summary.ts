@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { CrashReporter } from '@/lib/ports';
+import { RECENT_TRADE_COUNT } from '@domain/insights/recents';
 import { settingsSchema } from '@domain/settings';
 import { periodAround } from '@domain/time/periods';
 import type { Day, Zone } from '@domain/time/zone';
@@ -26,7 +27,6 @@ const DAYS = 'summary:days';
 /** By the first digit of the trade's id, so that a save writes a sixteenth of the week again. */
 const LISTS = [...'0123456789abcdef'].map((digit) => `summary:trades:${digit}`);
 
-const RECENT_CLOSED = 5;
 const MAX_OPEN = 200;
 const MAX_LIST_SIZE = 100_000;
 
@@ -51,7 +51,7 @@ export function createSummaryStore(space: UserSpace, crashes: CrashReporter): Su
 
   const write: SummaryStore['write'] = async (snapshot, open, today) => {
     const { settings, credits, xp, pendingCount, journalDays } = snapshot;
-    const needed = weekAndRecentlyClosed(snapshot.entries, today);
+    const needed = getRequiredEntries(snapshot.entries, today);
     const byList = LISTS.map((name) => ({ name, entries: [] as JournalEntry[] }));
     for (const entry of new Set([...needed, ...open.slice(0, MAX_OPEN)])) {
       byList[parseInt(entry.trade.id.charAt(0), 16)]?.entries.push(entry);
@@ -104,13 +104,13 @@ export function inZone(entries: readonly StoredEntry[], zone: Zone): JournalEntr
   return entries.map((entry) => ({ ...entry, ...toEntry(entry.trade, zone, entry.score) })).sort(newestFirst);
 }
 
-function weekAndRecentlyClosed(entries: readonly JournalEntry[], today: Day): Set<JournalEntry> {
+function getRequiredEntries(entries: readonly JournalEntry[], today: Day): Set<JournalEntry> {
   const monday = periodAround('week', today).from;
   const found = new Set<JournalEntry>();
-  let closed = 0;
+  let closedCount = 0;
   for (const entry of entries) {
-    if (entry.day < monday && closed >= RECENT_CLOSED) break;
-    if (entry.result.closed) closed++;
+    if (entry.day < monday && closedCount >= RECENT_TRADE_COUNT) break;
+    if (entry.result.closed) closedCount++;
     if (entry.result.closed || entry.day >= monday) found.add(entry);
   }
   return found;

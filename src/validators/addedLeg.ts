@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { recognizeStrategy } from '@domain/options/strategy';
+import { instrumentOf } from '@domain/trades/regroup';
 import { MULTIPLIERS, type Leg, type Trade } from '@domain/trades/schema';
-import { strategiesFor } from './layout';
 import type { Reader } from './reader';
 import { readRound } from './readRound';
 import { newRound, type Round } from './round';
@@ -40,6 +40,5 @@ export function readAddedLeg(trade: Trade, values: AddedLegValues, reader: Reade
 function replaceLegs(trade: Trade, legs: Leg[]): Trade {
   const { strategy, direction } = recognizeStrategy(legs);
   if (strategy === 'other' || strategy === recognizeStrategy(trade.legs).strategy) return { ...trade, legs };
-  const instrument = strategiesFor('stock').includes(strategy) ? 'stock' : 'option';
-  return { ...trade, instrument, strategy, direction, legs };
+  return { ...trade, instrument: instrumentOf(legs), strategy, direction, legs };
 }

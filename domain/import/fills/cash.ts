@@ -1,4 +1,14 @@
-import { abs, divide, max, ONE, toUnits, unitsText, type Amount, type Units } from '../../money/decimal';
+import {
+  abs,
+  CENT_UNITS,
+  divide,
+  max,
+  ONE,
+  toUnits,
+  unitsText,
+  type Amount,
+  type Units,
+} from '../../money/decimal';
 import { MULTIPLIERS } from '../../trades/schema';
 import type { StatedFill } from '../brokers/types';
 import { skipRow } from '../problems';
@@ -10,7 +20,6 @@ interface Priced {
   fees: Units;
 }
 
-const CENT: Units = ONE / 100n;
 const LARGEST_UNLISTED_FEE: Units = 100n * ONE;
 
 /** Returns a price and fees, neither negative, that add up to exactly the cash that the broker booked. */
@@ -45,13 +54,13 @@ function fitToCash({ action, contract, quantity, fees, cash }: StatedFill, price
   const unlisted = divide(expected - booked, ONE);
   const value = gross / ONE;
   // Beyond rounding and fees lies a wrong quantity, a bond or a contract of another size.
-  const rounding = shares / 200n + CENT;
+  const rounding = shares / 200n + CENT_UNITS;
   if (abs(unlisted) > rounding + value / 10n + (unlisted > 0n ? LARGEST_UNLISTED_FEE : ONE))
     skipRow({ reason: 'cashMismatch' });
 
   // Regulators charge a few cents a contract and a few thousandths of a percent of a sale.
-  const regulatory = 2n * CENT + shares / 1000n + value / 20_000n;
-  const isFee = unlisted <= regulatory ? unlisted % CENT === 0n : unlisted > rounding + regulatory;
+  const regulatory = 2n * CENT_UNITS + shares / 1000n + value / 20_000n;
+  const isFee = unlisted <= regulatory ? unlisted % CENT_UNITS === 0n : unlisted > rounding + regulatory;
   return isFee && unlisted >= 0n && fees + unlisted >= 0n ? { price, fees: fees + unlisted } : intoPrice;
 }
 

@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { RECENT_TRADE_COUNT } from '@domain/insights/recents';
 import type { DayRange } from '@domain/time/periods';
 import { Card, ListRow, Section } from '@/components/common';
 import { TradeRow } from '@/components/trade/TradeRow';
 import { useEntries } from '@/hooks/useJournal';
 import { formatDay, formatDayAs } from '@/lib/dates';
 
-const SHOWN = 5;
-
 export function RecentTrades({ week }: { week: DayRange }) {
   const { t } = useTranslation();
   const entries = useEntries();
-  const recent = entries.filter(({ result }) => result.closed).slice(0, SHOWN);
+  const recent = entries.filter(({ result }) => result.closed).slice(0, RECENT_TRADE_COUNT);
 
   if (entries.length === 0) {
     return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ONE, sum, toCents, toUnits, unitsText } from '@domain/money/decimal';
+import { CENT_UNITS, sum, toCents, toUnits, unitsText } from '@domain/money/decimal';
 import { Chip, Chips } from '@/components/common';
 import { useRecents } from '@/hooks/useRecents';
 import { asTyped, formatPrice } from '@/lib/numbers';
@@ -30,7 +30,7 @@ export function RoundTerms({ name, soleLegId, lead }: RoundTermsProps) {
   );
   const legFees = sum(read.map(({ fees }) => toUnits(fees)));
   const contracts = sum(read.map(({ leg, quantity }) => (leg.kind === 'stock' ? 0n : toUnits(quantity))));
-  const usualFees = (toCents((feePerContract ?? 0n) * contracts) * ONE) / 100n;
+  const usualFees = toCents((feePerContract ?? 0n) * contracts) * CENT_UNITS;
   const offersFees = usualFees > 0n && round.fees === '' && legFees === 0n && !isStored(round);
 
   /** A total replaces what was typed leg by leg. */

@@ -5,6 +5,7 @@ import type { Trade } from '@domain/trades/schema';
 import { Icon, ListRow, Pnl, Sheet } from '@/components/common';
 import { LegResults } from '@/components/trade/LegResults';
 import { Timeline } from '@/components/trade/Timeline';
+import { INSTRUMENT_ICONS } from '@/components/trade/TradeRow';
 import { useJournal } from '@/hooks/useJournal';
 import { formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/lists';
@@ -21,7 +22,7 @@ export function PlannedTradeRow({ trade }: { trade: Trade }) {
     <>
       <ListRow
         hasLongCaption
-        icon={trade.instrument === 'stock' ? 'show_chart' : 'stacks'}
+        icon={INSTRUMENT_ICONS[trade.instrument]}
         title={trade.ticker}
         mark={trade.needsAttention && <Icon name="flag" tone="caution" size={16} />}
         caption={dotted(

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { FAULTS } from '@domain/trades/faults';
 import type { Regrouping } from '@domain/trades/regroup';
 import { evaluateTrade } from '@domain/trades/result';
 import type { Trade } from '@domain/trades/schema';
@@ -25,7 +24,9 @@ export function RegroupFooter({ mode, selectedCount, originals, regrouping }: Re
 
   return (
     <Footer>
-      {fault && <FieldError message={fault === 'noLegs' ? t('transfer.regroup.keepOne') : FAULTS[fault]} />}
+      {fault && (
+        <FieldError message={fault === 'noLegs' ? t('transfer.regroup.keepOne') : t(`faults.${fault}`)} />
+      )}
       {targetTrade && (
         <ResultingTrade labelKey={mode === 'merge' ? 'becomes' : 'stays'} trade={targetTrade} />
       )}

@@ -7,6 +7,8 @@ import { dotted } from '@/lib/lists';
 import { openTrade } from '@/lib/navigation';
 import type { JournalEntry } from '@/storage/types';
 
+export const INSTRUMENT_ICONS = { stock: 'show_chart', option: 'stacks' } as const;
+
 const FLAGS = {
   conflict: { name: 'call_split', tone: 'caution' },
   rejected: { name: 'sync_problem', tone: 'loss' },
@@ -35,7 +37,7 @@ export const TradeRow = memo(function TradeRow({ entry, detail }: TradeRowProps)
 
   return (
     <ListRow
-      icon={trade.instrument === 'stock' ? 'show_chart' : 'stacks'}
+      icon={INSTRUMENT_ICONS[trade.instrument]}
       title={trade.ticker}
       mark={flag && <Icon {...FLAGS[flag]} size={16} />}
       caption={caption}
